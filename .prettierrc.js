@@ -1,0 +1,1 @@
+module.exports = { printWidth: 80, singleQuote: true };

@@ -1,0 +1,10 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+  testTimeout: 60000,
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native|@react-native|@react-navigation))',
+  ],
+};
