@@ -72,8 +72,6 @@ export interface NightClock {
 
 export interface Night {
   day: number;
-  /** The morning's date, YYYY-MM-DD. */
-  key: string;
   weekday: Weekday;
   firstStart: number;
   lastEnd: number;
@@ -86,8 +84,8 @@ export interface Night {
   /** The bounds of the main sleep. */
   bedtime: number;
   wakeTime: number;
-  /** The source that gave most of the main sleep. */
-  mainSourceId: string;
+  /** The source that gave most of the main sleep, if there was any. */
+  mainSourceId: string | null;
   clock: NightClock;
   /**
    * Of the 24 h from the previous night's 18:00, the minutes in a different
@@ -98,19 +96,24 @@ export interface Night {
 
 /** Part of a night with no hole of more than 2 h, such as a nap. */
 export interface SleepPeriod {
-  /** From first to last sleep; without sleep, from first to last sample. */
+  /** From first to last sleep; without sleep, the same as `bed`. */
   start: number;
   end: number;
   asleepMin: number;
+  /** The source that gave most of the sleep. */
+  sourceId: string | null;
   /** From first to last sample, `inBed` included. */
-  inBedStart: number;
-  inBedEnd: number;
+  bed: Span;
 }
+
+/** What a source's samples can tell, from least detail to most. */
+export const REPORTS = ['inBed', 'sleep', 'stages'] as const;
+export type Reports = (typeof REPORTS)[number];
 
 /** What one source gave to one night. */
 export interface SourceShare {
   sourceId: string;
-  reports: 'stages' | 'sleep' | 'inBed';
+  reports: Reports;
   usedMin: number;
   trimmedMin: number;
 }
