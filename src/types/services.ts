@@ -33,3 +33,11 @@ export interface Services {
   storage: KeyValueStorage;
   device: Device;
 }
+
+/** What differs between the two phones. */
+export interface PlatformHealth {
+  source: SleepSource;
+  about: Device['health'];
+  /** Set where a wake-up without a screen needs an entry point of its own. */
+  onHeadlessWake?(sync: () => Promise<void>): void;
+}
