@@ -54,21 +54,22 @@ export function checkSamples(samples: readonly SourceSample[]): CheckedSamples {
 }
 
 /**
- * Gives each checked sample its zone and night. `knownZones` holds the zones
- * of records imported before, which stand in for the phone's.
+ * Gives each checked sample its zone and night. `imported` holds records from
+ * before, whose zone stands in for the phone's unless they have changed date.
  */
 export function placeSamples(
   samples: readonly SourceSample[],
   phoneZone: string,
-  knownZones?: ReadonlyMap<string, string>,
+  imported?: ReadonlyMap<string, Sample>,
 ): Sample[] {
   const phone = zoneOrLocal(phoneZone);
-  const earlier = knownZones?.size ? knownZones : undefined;
+  const earlier = imported?.size ? imported : undefined;
   return samples.map((sample) => {
     const { start, stage } = sample;
     const recordId = sample.recordId ?? sample.id;
     const known = earlier?.get(recordId);
-    const zone = zoneOf(sample, known ? zoneOrLocal(known) : phone);
+    const isKnown = known && Math.abs(known.start - start) <= DAY_MS;
+    const zone = zoneOf(sample, isKnown ? zoneOrLocal(known.zone) : phone);
     return {
       recordId,
       start,

@@ -34,6 +34,10 @@ export function monthOf(day: number): number {
   return date.getUTCFullYear() * 12 + date.getUTCMonth();
 }
 
+export function yearOf(day: number): number {
+  return Math.floor(monthOf(day) / 12);
+}
+
 export function firstDayOf(month: number): number {
   return Date.UTC(Math.floor(month / 12), month % 12) / DAY_MS;
 }

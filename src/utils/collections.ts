@@ -56,3 +56,16 @@ export function chunk<T>(items: readonly T[], size: number): T[][] {
 export function sameItems<T>(a: readonly T[], b: readonly T[]): boolean {
   return a.length === b.length && a.every((item, i) => item === b[i]);
 }
+
+/** The index whose `distance` is nearest zero. Distances rise along `items`. */
+export function nearestIndex<T>(
+  items: readonly T[],
+  distance: (item: T) => number,
+): number {
+  const after = firstIndex(items, (item) => distance(item) >= 0);
+  const beforeIsNearer =
+    after > 0 &&
+    (after === items.length ||
+      -distance(items[after - 1]) < distance(items[after]));
+  return beforeIsNearer ? after - 1 : after;
+}

@@ -29,11 +29,11 @@ export async function applyChanges(
   }
 
   const phoneZone = device.timeZone();
-  const knownZones = new Map<string, string>();
+  const elsewhere = new Map<string, Sample>();
   const keepZones = (samples: readonly Sample[]): void => {
     samples
       .filter(({ zone }) => zone !== phoneZone)
-      .forEach(({ recordId, zone }) => knownZones.set(recordId, zone));
+      .forEach((sample) => elsewhere.set(sample.recordId, sample));
   };
   const { live } = cache.state;
   if (archive.generation !== live.generation) {
@@ -46,7 +46,7 @@ export async function applyChanges(
     keepZones(await draft.remove(block, recordIds));
   }
 
-  await draft.add(placeSamples(changes.usable, phoneZone, knownZones));
+  await draft.add(placeSamples(changes.usable, phoneZone, elsewhere));
   const edit = await draft.finish(changes.sources);
   const kept = archive.skipped.filter((id) => !recordIds.has(id));
   if (kept.length < archive.skipped.length || changes.skipped.length > 0) {
