@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+import { measure } from '../../sleep/measures';
+import { usePatterns, usePreferences } from '../../stores';
+import { heatScale } from './calendar';
+
+/** A night's value and heat level, both null if it lacks the measure. */
+export interface Heat {
+  value: number | null;
+  level: number | null;
+}
+
+/** The heat of each night in range, by day. For use inside an observer. */
+export function useHeat(): ReadonlyMap<number, Heat> {
+  const { nights, measure: name, sortedValues } = usePatterns();
+  const { shownStages } = usePreferences();
+  return useMemo(() => {
+    const levelOf = heatScale(sortedValues);
+    const heat = new Map<number, Heat>();
+    for (const night of nights) {
+      const value = measure(night, name, shownStages);
+      heat.set(night.day, {
+        value,
+        level: value === null ? null : levelOf(value),
+      });
+    }
+    return heat;
+  }, [nights, name, sortedValues, shownStages]);
+}
