@@ -33,12 +33,18 @@ export async function bringUpToDate(run: SyncRun): Promise<void> {
 
 async function syncOnce(run: SyncRun): Promise<void> {
   const { job, anchor, live } = run.cache.state;
-  if (job || anchor === null || !hasSamples(live)) {
+  const importing = job !== null || anchor === null || !hasSamples(live);
+  // First, since it needs no health store and so works when that fails.
+  await refreshSummaries(run).catch((error) => {
+    // An import is about to replace whatever is damaged.
+    if (!(importing && error instanceof DamageError)) {
+      throw error;
+    }
+  });
+  if (importing) {
     await continueImport(run, job ?? (await beginImport(run, false)));
     await refreshSummaries(run);
   } else {
-    // First, since it needs no health store and so works when that fails.
-    await refreshSummaries(run);
     await syncChanges(run, anchor);
   }
   await run.cache.sweep();
