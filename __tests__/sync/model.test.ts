@@ -116,7 +116,9 @@ test(
           phone.source.save(night(TODAY - 50, 'core 23:00 06:00'));
         }
         await phone.engine.sync();
+        const { usable, skipped } = checkSamples(phone.source.samples);
         expect(phone.failure).toBeNull();
+        expect([...phone.state.live.skipped].sort()).toEqual(skipped.sort());
         expect(phone.nights).toEqual(phone.trueNights);
 
         phone.source.failure = new SourceError(
@@ -125,7 +127,7 @@ test(
         );
         await phone.reopen();
         const { live, sources } = phone.state;
-        const { usable, skipped } = checkSamples(phone.source.samples);
+
         const contents = await Promise.all(
           live.blocks.map((block) => phone.engine.readContents(block)),
         );
@@ -133,7 +135,7 @@ test(
         expect(contents.flatMap((block) => [...block.values()])).toEqual(
           trimmed(usable, { ranking: phone.ranking }).nights.map(contentsOf),
         );
-        expect([...live.skipped].sort()).toEqual(skipped.sort());
+
         expect(sources.map(({ id }) => id)).toEqual(
           expect.arrayContaining(usable.map((s) => s.sourceId)),
         );

@@ -69,7 +69,8 @@ export function placeSamples(
     const recordId = sample.recordId ?? sample.id;
     const known = earlier?.get(recordId);
     const isKnown = known && Math.abs(known.start - start) <= DAY_MS;
-    const zone = zoneOf(sample, isKnown ? zoneOrLocal(known.zone) : phone);
+    const home = isKnown ? zoneOrLocal(known.zone) : phone;
+    const zone = zoneOf(sample, home);
     return {
       recordId,
       start,
@@ -80,6 +81,7 @@ export function placeSamples(
           : (stage as Sample['stage']),
       sourceId: sample.sourceId,
       zone: zone.name,
+      zoneAssumed: sample.timeZone !== zone.name && zone === home,
       day: dayAt(start + zone.offsetAt(start) * MINUTE_MS),
     };
   });

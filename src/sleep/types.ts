@@ -49,6 +49,8 @@ export interface Sample {
   sourceId: string;
   /** An IANA name, or a fixed offset such as "UTC+09:00". */
   zone: string;
+  /** True where the zone is the phone's at import, not the sample's own. */
+  zoneAssumed: boolean;
   day: number;
 }
 

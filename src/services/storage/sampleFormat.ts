@@ -18,8 +18,14 @@ const TAGS_PER_TRACK = BLOCK_DAYS * STAGE_COUNT;
 export const storedSamples = z.compile(
   z
     .object({
-      /** Each pair of source id and zone in the block. */
-      tracks: z.array(z.tuple([z.string(), z.string()])),
+      /** What runs of samples have in common. */
+      tracks: z.array(
+        z.object({
+          sourceId: z.string(),
+          zone: z.string(),
+          zoneAssumed: z.boolean(),
+        }),
+      ),
       ids: z.array(z.string()),
       /** Track, night within the block and stage, as one number. */
       tags: z.array(z.int().min(0)),
@@ -34,32 +40,43 @@ export const storedSamples = z.compile(
     ),
 );
 type StoredSamples = z.infer<typeof storedSamples>;
+type Track = StoredSamples['tracks'][number];
+
+function isOn(track: Track, sample: Sample): boolean {
+  return (
+    track.sourceId === sample.sourceId &&
+    track.zone === sample.zone &&
+    track.zoneAssumed === sample.zoneAssumed
+  );
+}
+
+function placeIn(tracks: Track[], sample: Sample): number {
+  const { sourceId, zone, zoneAssumed } = sample;
+  const index = tracks.findIndex((track) => isOn(track, sample));
+  return index < 0 ? tracks.push({ sourceId, zone, zoneAssumed }) - 1 : index;
+}
 
 export function packSamples(samples: readonly Sample[]): StoredSamples {
-  const tracks: StoredSamples['tracks'] = [];
+  const tracks: Track[] = [];
   const ids: string[] = [];
   const tags: number[] = [];
   const gaps: number[] = [];
   const lengths: number[] = [];
-  const trackOf = ({ sourceId, zone }: Sample): number => {
-    const index = tracks.findIndex(([a, b]) => a === sourceId && b === zone);
-    return index < 0 ? tracks.push([sourceId, zone]) - 1 : index;
-  };
-  let before: Sample | undefined;
+  let end = 0;
   let track = 0;
   for (let i = 0; i < samples.length; i++) {
     const sample = samples[i];
-    if (sample.sourceId !== before?.sourceId || sample.zone !== before.zone) {
-      track = trackOf(sample);
+    if (i === 0 || !isOn(tracks[track], sample)) {
+      track = placeIn(tracks, sample);
     }
     ids[i] = sample.recordId;
     tags[i] =
       track * TAGS_PER_TRACK +
       (sample.day % BLOCK_DAYS) * STAGE_COUNT +
       STORED_STAGES.indexOf(sample.stage);
-    gaps[i] = before ? sample.start - before.end : sample.start;
+    gaps[i] = sample.start - end;
     lengths[i] = sample.end - sample.start;
-    before = sample;
+    end = sample.end;
   }
   return { tracks, ids, tags, gaps, lengths };
 }
@@ -77,8 +94,9 @@ export function unpackSamples(stored: StoredSamples, block: number): Sample[] {
       start,
       end,
       stage: STORED_STAGES[tag % STAGE_COUNT],
-      sourceId: track[0],
-      zone: track[1],
+      sourceId: track.sourceId,
+      zone: track.zone,
+      zoneAssumed: track.zoneAssumed,
       day: block * BLOCK_DAYS + (Math.floor(tag / STAGE_COUNT) % BLOCK_DAYS),
     };
   });

@@ -32,7 +32,7 @@ export async function applyChanges(
   const elsewhere = new Map<string, Sample>();
   const keepZones = (samples: readonly Sample[]): void => {
     samples
-      .filter(({ zone }) => zone !== phoneZone)
+      .filter(({ zone, zoneAssumed }) => zoneAssumed && zone !== phoneZone)
       .forEach((sample) => elsewhere.set(sample.recordId, sample));
   };
   const { live } = cache.state;
