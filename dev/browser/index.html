@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
     <title>Nightlanes</title>
-    <link rel="icon" href="./favicon.svg" />
+    <link rel="icon" href="./mark.svg" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
