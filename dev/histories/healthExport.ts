@@ -42,12 +42,16 @@ export async function readExportZip(
     }
     const { readable, writable } = new TransformStream();
     const reading = readRecords(readable, entry.uncompressedSize, onProgress);
-    const unzipping = entry.getData(writable).then(() => reading);
+    const unzipping = entry
+      .getData(writable, { checkSignature: true })
+      .then(() => reading);
     try {
       return await Promise.race([reading, unzipping]);
     } catch (error) {
       if (!(error instanceof NotAnExport)) {
-        throw error;
+        throw new Error(
+          `${entry.filename} in the archive cannot be used. ${(error as Error).message}`,
+        );
       }
     }
   }

@@ -17,12 +17,12 @@ export const PHONE: Tracker = {
 export const WATCH: Tracker = {
   sourceId: 'com.example.watch',
   sourceName: 'Watch',
-  restlessness: 0.22,
+  restlessness: 0.27,
 };
 export const RING: Tracker = {
   sourceId: 'com.example.ring',
   sourceName: 'Ring',
-  restlessness: 0.55,
+  restlessness: 0.66,
 };
 
 const EPOCH_MS = 30_000;

@@ -16,6 +16,8 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
+const dateOf = (night: Night): string => formatDay(night.day, 'ddd D');
+
 /** Buttons to the two neighbouring nights. As among the lanes, newer is first. */
 export function NightStepper(props: PropsWithChildren<Props>): ReactElement {
   const { newer, older, onStep, vertical, style, children } = props;
@@ -26,14 +28,14 @@ export function NightStepper(props: PropsWithChildren<Props>): ReactElement {
     flexDirection: ViewStyle['flexDirection'],
   ): ReactElement => (
     <Touchable
-      aria-label={label}
+      aria-label={night ? `${label}, ${dateOf(night)}` : label}
       disabled={!night}
       onPress={() => night && onStep(night)}
       style={[styles.button, { flexDirection }]}
     >
       <Icon name={icon} size={20} />
       <Typography variant="label" maxFontSizeMultiplier={CHART_TEXT_SCALE}>
-        {night && formatDay(night.day, 'ddd D')}
+        {night && dateOf(night)}
       </Typography>
     </Touchable>
   );

@@ -1,12 +1,7 @@
 import { displayValue } from '../../sleep/measures';
 import { hasSleep } from '../../sleep/nights';
 import type { Night, SegmentStage } from '../../sleep/types';
-import {
-  formatCount,
-  formatDuration,
-  NO_VALUE,
-  speakDuration,
-} from '../../utils/format';
+import { formatCount, formatDuration, NO_VALUE } from '../../utils/format';
 
 export interface RowText {
   total: string;
@@ -14,28 +9,21 @@ export interface RowText {
   note: string | null;
   longest: string;
   wakeUps: string;
-  spoken: string;
 }
 
 export function rowText(night: Night, shown: readonly SegmentStage[]): RowText {
   const total = displayValue(night, 'total', shown);
-  const longest = displayValue(night, 'longest', shown);
-  const count = displayValue(night, 'wakeUps', shown);
-  const wakeUps = count === null ? null : formatCount(count, 'wake-up');
-  const inBed = (duration: typeof formatDuration): string =>
-    `In bed ${duration(night.timeInBedMin)}, no sleep recorded`;
+  const wakeUps = displayValue(night, 'wakeUps', shown);
   const noStages = total === null ? 'No stage data' : null;
   return {
     total: formatDuration(total),
-    note: hasSleep(night) ? noStages : inBed(formatDuration),
-    longest: `Longest stretch ${formatDuration(longest)}`,
-    wakeUps: wakeUps ?? `Wake-ups ${NO_VALUE}`,
-    spoken: hasSleep(night)
-      ? [
-          noStages ?? `Total ${speakDuration(total)}`,
-          `Longest stretch ${speakDuration(longest)}`,
-          wakeUps ?? 'Wake-ups not recorded',
-        ].join('. ')
-      : inBed(speakDuration),
+    note: hasSleep(night)
+      ? noStages
+      : `In bed ${formatDuration(night.timeInBedMin)}, no sleep recorded`,
+    longest: `Longest stretch ${formatDuration(displayValue(night, 'longest', shown))}`,
+    wakeUps:
+      wakeUps === null
+        ? `Wake-ups ${NO_VALUE}`
+        : formatCount(wakeUps, 'wake-up'),
   };
 }

@@ -14,7 +14,7 @@ import {
 import type { Measure } from '../../../sleep/measures';
 import { type Night, SEGMENT_STAGES } from '../../../sleep/types';
 import { useHistory, usePreferences } from '../../../stores';
-import { CHART_TEXT_SCALE, SPACE, usePalette } from '../../../theme';
+import { SPACE, usePalette } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { COMPARE_MODE_NAMES, MEASURE_NAMES } from '../../../utils/words';
 import { comparisonText, NOT_ENOUGH, valueText } from '../comparisonText';
@@ -61,7 +61,8 @@ export const Comparisons = observer(({ night }: { night: Night }) => {
               <Icon name="cycle" size={14} />
               <Typography
                 variant="label"
-                maxFontSizeMultiplier={CHART_TEXT_SCALE}
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {mode}
               </Typography>

@@ -9,6 +9,7 @@ import { SEGMENT_STAGES, type SegmentStage } from '../../../sleep/types';
 import { useClock } from '../../../stores';
 import { OUTLINE, RADIUS, SPACE, themed } from '../../../theme';
 import { formatDay } from '../../../utils/format';
+import { speakStages } from '../../../utils/nightText';
 import type { ListItem } from '../listItems';
 import { rowText } from '../rowText';
 import { StackedBar } from './StackedBar';
@@ -28,11 +29,9 @@ export const NightRow = memo((props: Props): ReactElement => {
   const { day } = night;
   const styles = useStyles();
   const clock = useClock();
-  const [date, spokenDate] = useMemo(
-    () => [clock.date(day, 'ddd D MMM'), clock.date(day, 'dddd D MMMM')],
-    [clock, day],
-  );
+  const date = useMemo(() => clock.date(day, 'ddd D MMM'), [clock, day]);
   const text = rowText(night, shown);
+  const spoken = [date, ...Object.values(text), starred && 'standout night'];
   return (
     <>
       {heading > 0 && (
@@ -44,7 +43,8 @@ export const NightRow = memo((props: Props): ReactElement => {
       )}
       <Touchable
         testID={`night-${keyOf(day)}`}
-        aria-label={`${spokenDate}${starred ? ', standout night' : ''}. ${text.spoken}`}
+        aria-label={spoken.filter(Boolean).join(', ')}
+        accessibilityHint={speakStages(night, shown)}
         onPress={() => props.onOpen(day)}
         onLayout={
           onHeight && ((event) => onHeight(event.nativeEvent.layout.height))

@@ -9,7 +9,7 @@ import { useOpenNight } from '../../../hooks/useOpenNight';
 import { nightsBetween } from '../../../sleep/baselines';
 import { useHistory, usePatterns } from '../../../stores';
 import type { DayRange } from '../../../stores/PatternsStore';
-import { SPACE, usePalette } from '../../../theme';
+import { SPACE, TOUCH_TARGET, usePalette } from '../../../theme';
 import { formatDayRange, formatMeasure } from '../../../utils/format';
 import { GRID_WEEKS, stripsOf, weeksIn } from '../calendar';
 import { useHeat } from '../useHeat';
@@ -39,6 +39,7 @@ export const Calendar = observer(() => {
   return (
     <Figure
       title="Calendar"
+      style={isGrid && styles.roomy}
       aside={formatDayRange(days.first, days.last)}
       meaning={
         isGrid
@@ -94,5 +95,10 @@ export const Calendar = observer(() => {
 });
 
 const styles = StyleSheet.create({
+  roomy: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: 7 * TOUCH_TARGET + SPACE.sm,
+  },
   scale: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

@@ -15,7 +15,7 @@ import {
 } from '../../../theme';
 import { range } from '../../../utils/collections';
 import { formatDay, formatMeasure } from '../../../utils/format';
-import { MEASURE_NAMES, shortWeekday } from '../../../utils/words';
+import { shortWeekday } from '../../../utils/words';
 import { mondayOf, weeksIn } from '../calendar';
 import type { Heat } from '../useHeat';
 
@@ -56,7 +56,7 @@ export const DayGrid = observer(({ days, heat, onOpen }: Props) => {
       <Touchable
         key={day}
         testID={`day-${keyOf(day)}`}
-        aria-label={`${formatDay(day, 'dddd D MMMM YYYY')}, ${MEASURE_NAMES[measure]} ${value === null ? 'not recorded' : text}`}
+        aria-label={`${formatDay(day, 'MMMM YYYY, dddd')} ${date}, ${value === null ? 'not measured' : text}`}
         onPress={() => onOpen(day)}
         style={styles.cell}
       >
@@ -88,7 +88,7 @@ export const DayGrid = observer(({ days, heat, onOpen }: Props) => {
   };
 
   return (
-    <View>
+    <View style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {WEEKDAYS.map((weekday) => (
           <Typography
@@ -117,8 +117,9 @@ export const DayGrid = observer(({ days, heat, onOpen }: Props) => {
 const useStyles = themed((palette) =>
   StyleSheet.create({
     week: { flexDirection: 'row' },
-    // Seven full targets are wider than a card on the smallest phone.
-    cell: { flex: 1, minWidth: 0, padding: 1.5 },
+    // On the smallest phone, seven targets reach into the padding around them.
+    grid: { alignSelf: 'center', width: '100%', minWidth: 7 * TOUCH_TARGET },
+    cell: { flex: 1, padding: 1.5 },
     empty: {
       minHeight: TOUCH_TARGET,
       alignItems: 'center',

@@ -100,7 +100,7 @@ export const TrendReader = observer(({ summary }: { summary: string }) => {
         />
       </View>
       <Touchable
-        aria-label={`Open ${reading}`}
+        accessibilityHint="Opens this night"
         onPress={() => openNight(point.day)}
         style={styles.reading}
       >

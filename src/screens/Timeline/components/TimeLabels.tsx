@@ -51,7 +51,7 @@ function TimeLabel({
   return (
     <AnimatedText
       readOnly
-      tabIndex={-1}
+      aria-disabled
       maxFontSizeMultiplier={CHART_TEXT_SCALE}
       underlineColorAndroid="transparent"
       animatedProps={words}
