@@ -30,7 +30,7 @@ test('a night with a nap, worked out whole', () => {
       mismatchMin: null,
     },
   ]);
-  expect(contentsOf(trimmed(samples).nights[0])).toMatchObject({
+  expect(contentsOf(trimmed(samples)[0])).toMatchObject({
     inBed: [{ start: at(TODAY, '22:30'), end: at(TODAY, '06:15') }],
     otherPeriods: [{ start: at(TODAY, '15:00'), asleepMin: 30 }],
     sources: [

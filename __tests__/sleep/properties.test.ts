@@ -40,7 +40,8 @@ function winnerAt(samples, instant) {
 
 test('no instant counts twice, and each goes to the sample that the rules name', () => {
   holds(histories, (history) => {
-    const { nights, segments } = trimmed(history, ranked);
+    const nights = trimmed(history, ranked);
+    const segments = nights.flatMap((night) => night.segments);
     const samples = nights.flatMap((night) => night.samples);
     const name = ({ stage, sourceId, day }) => `${stage} ${sourceId} ${day}`;
     for (const instant of new Set(

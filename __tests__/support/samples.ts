@@ -1,6 +1,7 @@
-import { summariseNights, trimHistory } from '../../src/sleep/nights';
+import { summariseNights } from '../../src/sleep/nights';
 import { checkSamples, placeSamples } from '../../src/sleep/samples';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/sleep/time';
+import { gatherNights, mapTrimmed } from '../../src/sleep/trimming';
 import { SEGMENT_STAGES } from '../../src/sleep/types';
 
 export const ALL_STAGES = SEGMENT_STAGES;
@@ -50,8 +51,11 @@ export function lastNights(
     .flat();
 }
 
-export function trimmed(samples, { zone = 'UTC', ranking } = {}) {
-  return trimHistory(
+export const trimmed = (samples, options) =>
+  mapTrimmed(gathered(samples, options), (each) => each);
+
+function gathered(samples, { zone = 'UTC', ranking } = {}) {
+  return gatherNights(
     placeSamples(checkSamples(samples).usable, zone),
     ranking ?? [...new Set(samples.map((sample) => sample.sourceId))],
   );
@@ -59,5 +63,5 @@ export function trimmed(samples, { zone = 'UTC', ranking } = {}) {
 
 /** Computed from scratch, newest first. */
 export function nightsOf(samples, options) {
-  return summariseNights(trimmed(samples, options)).reverse();
+  return summariseNights(gathered(samples, options)).reverse();
 }

@@ -133,7 +133,7 @@ test(
         );
         expect(phone.nights).toEqual(phone.trueNights);
         expect(contents.flatMap((block) => [...block.values()])).toEqual(
-          trimmed(usable, { ranking: phone.ranking }).nights.map(contentsOf),
+          trimmed(usable, { ranking: phone.ranking }).map(contentsOf),
         );
 
         expect(sources.map(({ id }) => id)).toEqual(

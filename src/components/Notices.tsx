@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { MAX_NIGHT_SAMPLES } from '../sleep/nights';
+import { MAX_NIGHT_SAMPLES } from '../sleep/trimming';
 import { useDevice, useHistory, usePreferences, useSync } from '../stores';
 import { formatCount, formatDay } from '../utils/format';
 import { ActionButton } from './ActionButton';

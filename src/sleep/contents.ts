@@ -1,16 +1,17 @@
 import { groupBy } from '../utils/collections';
 import { sum } from '../utils/math';
-import type { TrimmedNight } from './nights';
 import { isStaged } from './overlaps';
 import { joinSpans, lengthOf, mainPeriod, sleepPeriods } from './periods';
 import { MINUTE_MS } from './time';
+import type { TrimmedNight } from './trimming';
 import type { NightContents, Reports, Sample, SourceShare } from './types';
 
 export function contentsOf(night: TrimmedNight): NightContents {
-  const { samples, segments } = night;
+  const { day, samples, segments } = night;
   const periods = sleepPeriods(samples, segments);
   const mainSleep = mainPeriod(periods);
   return {
+    day,
     segments,
     inBed: joinSpans(
       samples.filter((sample) => sample.stage === 'inBed'),

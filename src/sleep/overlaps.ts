@@ -13,7 +13,6 @@ const TIE_ORDER: Record<Sample['stage'], number> = {
 /** A sample that has started, in a list that runs from strongest to weakest. */
 interface Claim {
   sample: Sample;
-  end: number;
   /** Lower is stronger. */
   weakness: number;
   next: Claim | null;
@@ -59,14 +58,15 @@ export function trimOverlaps(
     const weakness = arriving ? weaknesses[i] : 0;
 
     while (strongest) {
-      const outlasts: boolean = strongest.end > until;
+      const { sample }: Claim = strongest;
+      const outlasts = sample.end > until;
       if (outlasts && strongest.weakness < weakness) {
         break;
       }
-      const end = outlasts ? until : strongest.end;
+      const end = outlasts ? until : sample.end;
       if (end > now) {
-        const { sourceId, day } = strongest.sample;
-        const stage = strongest.sample.stage as SegmentStage;
+        const { sourceId, day } = sample;
+        const stage = sample.stage as SegmentStage;
         if (
           last?.stage === stage &&
           last.end === now &&
@@ -95,7 +95,7 @@ export function trimOverlaps(
       now = until;
       strongest = {
         sample: arriving,
-        end: arriving.end,
+
         weakness,
         next: strongest,
       };
@@ -109,41 +109,38 @@ function queueBehind(first: Claim, sample: Sample, weakness: number): void {
   let before = first;
   let next = first.next;
   while (next && next.weakness < weakness) {
-    if (next.end > sample.start) {
+    if (next.sample.end > sample.start) {
       before.next = next;
       before = next;
     }
     next = next.next;
   }
-  before.next = { sample, end: sample.end, weakness, next };
+  before.next = { sample, weakness, next };
 }
 
+/** Each sample's weakness, by the first three tests. */
 function weigh(
   samples: readonly Sample[],
   ranking: readonly string[],
-): Int32Array {
-  const ranks = new Map(ranking.map((id, rank) => [id, rank]));
-  const sources = ranking.length;
-  const stagedNights = new Set<number>();
-  const weaknesses = new Int32Array(samples.length);
-  const undecided: number[] = [];
+): number[] {
+  const weaknesses: number[] = [];
+  const unstaged: number[] = [];
+  const stagedDays = ranking.map((): number[] => []);
   for (let i = 0; i < samples.length; i++) {
     const { stage, day, sourceId } = samples[i];
-    const rank = ranks.get(sourceId) ?? 0;
-    if (isStaged(stage)) {
-      stagedNights.add(day * sources + rank);
-      weaknesses[i] = rank * 3 + 1;
-    } else {
-      undecided.push(i, rank);
+    const rank = ranking.indexOf(sourceId);
+    weaknesses[i] = rank * 3 + 1;
+    if (!isStaged(stage)) {
+      unstaged.push(i);
+    } else if (!stagedDays[rank].includes(day)) {
+      stagedDays[rank].push(day);
     }
   }
-  for (let k = 0; k < undecided.length; k += 2) {
-    const { stage, day } = samples[undecided[k]];
-    const rank = undecided[k + 1];
-    const place = stagedNights.has(day * sources + rank)
-      ? rank
-      : rank + sources;
-    weaknesses[undecided[k]] = place * 3 + (stage === 'awake' ? 0 : 2);
+  for (const i of unstaged) {
+    const { stage, day, sourceId } = samples[i];
+    const hasStages = stagedDays[ranking.indexOf(sourceId)].includes(day);
+    weaknesses[i] +=
+      (hasStages ? 0 : ranking.length * 3) + (stage === 'awake' ? -1 : 1);
   }
   return weaknesses;
 }

@@ -1,3 +1,5 @@
+import { placeOf } from '../utils/collections';
+import { sum } from '../utils/math';
 import { HOUR_MS, MINUTE_MS } from './time';
 import type { Sample, Segment, SleepPeriod, Span } from './types';
 
@@ -7,15 +9,14 @@ const LONGEST_HOLE_MS = 2 * HOUR_MS;
 /** Joins spans, sorted by start, that overlap or lie `gap` or less apart. */
 export function joinSpans(spans: readonly Span[], gap: number): Span[] {
   const joined: Span[] = [];
-  let open: Span | undefined;
-  for (let i = 0; i < spans.length; i++) {
-    const { start, end } = spans[i];
-    if (!open || (start > open.end && start - open.end > gap)) {
-      open = { start, end };
-      joined.push(open);
-    } else if (end > open.end) {
-      open.end = end;
+  for (let i = 0; i < spans.length;) {
+    const { start } = spans[i];
+    let end = start;
+    for (; i < spans.length && spans[i].start - end <= gap; i++) {
+      const next = spans[i].end;
+      end = next > end ? next : end;
     }
+    joined.push({ start, end });
   }
   return joined;
 }
@@ -25,30 +26,46 @@ export function sleepPeriods(
   samples: readonly Sample[],
   segments: readonly Segment[],
 ): SleepPeriod[] {
-  let next = 0;
-  return joinSpans(samples, LONGEST_HOLE_MS).map((bed) => {
-    const bySource = new Map<string, number>();
-    let { start, end } = bed;
-    let asleep = 0;
-    let most = 0;
-    let sourceId: string | null = null;
-    for (; next < segments.length && segments[next].end <= bed.end; next++) {
-      const segment = segments[next];
-      if (segment.stage !== 'awake') {
-        const length = segment.end - segment.start;
-        const given = (bySource.get(segment.sourceId) ?? 0) + length;
-        bySource.set(segment.sourceId, given);
-        if (given > most) {
-          most = given;
-          sourceId = segment.sourceId;
-        }
-        start = asleep === 0 ? segment.start : start;
-        end = segment.end;
-        asleep += length;
+  const beds = joinSpans(samples, LONGEST_HOLE_MS);
+  return beds.map((bed) =>
+    periodOf(
+      bed,
+      beds.length === 1
+        ? segments
+        : segments.filter((each) => isWithin(each, bed)),
+    ),
+  );
+}
+
+function periodOf(bed: Span, segments: readonly Segment[]): SleepPeriod {
+  const sources: string[] = [];
+  const given: number[] = [];
+  let first: Span | undefined;
+  let last: Segment | undefined;
+  let source = 0;
+  for (let i = 0; i < segments.length; i++) {
+    const segment = segments[i];
+    if (segment.stage !== 'awake') {
+      if (segment.sourceId !== last?.sourceId) {
+        source = placeOf(sources, segment.sourceId);
+        given[source] ??= 0;
       }
+      given[source] += segment.end - segment.start;
+      first ??= segment;
+      last = segment;
     }
-    return { start, end, asleepMin: asleep / MINUTE_MS, sourceId, bed };
-  });
+  }
+  return {
+    start: (first ?? bed).start,
+    end: (last ?? bed).end,
+    asleepMin: sum(given) / MINUTE_MS,
+    sourceId: sources[given.indexOf(Math.max(...given))] ?? null,
+    bed,
+  };
+}
+
+export function isWithin(inner: Span, outer: Span): boolean {
+  return inner.start >= outer.start && inner.end <= outer.end;
 }
 
 export function lengthOf(span: Span): number {

@@ -1,35 +1,55 @@
 import { firstIndex } from '../utils/collections';
 import { sum } from '../utils/math';
 import { DAY_MIN, DAY_MS, MINUTE_MS } from './time';
-import type { Night, Span } from './types';
+import type { Night, Segment } from './types';
 
 export const MIN_REGULARITY_PAIRS = 5;
 
-/**
- * Of the 24 h from `from`, the minutes in a different state from 24 h later.
- * `asleep` is in time order and has no overlaps.
- */
-export function mismatchMinutes(asleep: readonly Span[], from: number): number {
-  const today = edgesOfDay(asleep, from);
-  const tomorrow = edgesOfDay(asleep, from + DAY_MS);
-  // Every edge of either day turns agreement on or off.
-  const edges = new Float64Array(today.concat(tomorrow)).sort();
-  let different = 0;
-  for (let i = 0; i < edges.length; i += 2) {
-    different += edges[i + 1] - edges[i];
+/** Appends the instants at which a night's sleep starts and stops, in turn. */
+export function addSleepEdges(
+  edges: number[],
+  segments: readonly Segment[],
+): void {
+  let stopped = NaN;
+  for (let i = 0; i < segments.length; i++) {
+    const { start, end, stage } = segments[i];
+    if (stage !== 'awake') {
+      if (start === stopped) {
+        edges[edges.length - 1] = end;
+      } else {
+        edges.push(start, end);
+      }
+      stopped = end;
+    }
   }
-  return different / MINUTE_MS;
 }
 
-function edgesOfDay(asleep: readonly Span[], from: number): number[] {
+/**
+ * Of the 24 h from `from`, the minutes in a different state from 24 h later.
+ * `edges` are those of all nights, sorted: after an odd number, one is asleep.
+ */
+export function mismatchMinutes(
+  edges: ArrayLike<number>,
+  from: number,
+): number {
   const to = from + DAY_MS;
-  const edges: number[] = [];
-  let i = firstIndex(asleep, (span) => span.end > from);
-  for (; i < asleep.length && asleep[i].start < to; i++) {
-    const { start, end } = asleep[i];
-    edges.push(start > from ? start - from : 0, end < to ? end - from : DAY_MS);
+  const count = edges.length;
+  let today = firstIndex(edges, (edge) => edge > from);
+  let tomorrow = firstIndex(edges, (edge) => edge > to);
+  let different = 0;
+  for (let now = from; now < to;) {
+    const a = today < count ? edges[today] : to;
+    const b = tomorrow < count ? edges[tomorrow] - DAY_MS : to;
+    const next = Math.min(a, b, to);
+    different += (today + tomorrow) % 2 === 1 ? next - now : 0;
+    now = next;
+    if (a <= b) {
+      today++;
+    } else {
+      tomorrow++;
+    }
   }
-  return edges;
+  return different / MINUTE_MS;
 }
 
 /**

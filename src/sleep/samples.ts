@@ -89,6 +89,9 @@ export function placeSamples(
 
 function zoneOf(sample: SourceSample, home: Zone): Zone {
   const { timeZone, utcOffsetMin } = sample;
+  if (timeZone === home.name) {
+    return home;
+  }
   const named = timeZone ? findZone(timeZone) : null;
   // An offset that agrees with home says less than home does, which also
   // knows when the clocks change.

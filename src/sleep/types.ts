@@ -127,6 +127,7 @@ export interface Span {
 
 /** The inside of a night, which is loaded on demand. */
 export interface NightContents {
+  day: number;
   /** In time order, never overlapping. */
   segments: Segment[];
   /** The union of the `inBed` samples, in time order. */

@@ -20,7 +20,7 @@ export function groupBy<T, K>(
 
 /** The first index that passes, where all that pass stand last. */
 export function firstIndex<T>(
-  items: readonly T[],
+  items: ArrayLike<T>,
   passes: (item: T) => boolean,
 ): number {
   'worklet';
@@ -68,4 +68,10 @@ export function nearestIndex<T>(
     (after === items.length ||
       -distance(items[after - 1]) < distance(items[after]));
   return beforeIsNearer ? after - 1 : after;
+}
+
+/** The item's index in `items`, to whose end it is added if need be. */
+export function placeOf<T>(items: T[], item: T): number {
+  const index = items.indexOf(item);
+  return index < 0 ? items.push(item) - 1 : index;
 }

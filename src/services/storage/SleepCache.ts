@@ -6,7 +6,12 @@ import {
   FRESH_STATE,
   loadState,
 } from './cacheState';
-import { buildIdFilter, hashId, mayHold, storedIdFilter } from './idFilter';
+import {
+  buildIdFilter,
+  mayHoldAny,
+  probesOf,
+  storedIdFilter,
+} from './idFilter';
 import { DamageError, JsonStorage } from './JsonStorage';
 import {
   type ArchiveIndex,
@@ -78,7 +83,7 @@ export class SleepCache {
     { generation, blocks }: Archive,
     recordIds: ReadonlySet<string>,
   ): Promise<number[]> {
-    const hashes = [...recordIds].map(hashId);
+    const probes = probesOf([...recordIds]);
     const filters = await this.json.readMany(
       blocks.map((block) => blockKey(generation, 'ids', block)),
       storedIdFilter,
@@ -88,7 +93,7 @@ export class SleepCache {
       if (!filter) {
         throw new DamageError();
       }
-      return hashes.some((hash) => mayHold(filter, hash));
+      return mayHoldAny(filter, probes);
     });
   }
 

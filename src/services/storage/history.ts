@@ -1,6 +1,6 @@
 import { contentsOf } from '../../sleep/contents';
-import { trimHistory } from '../../sleep/nights';
 import { type RankedSource, rankingOf } from '../../sleep/sourceOrder';
+import { gatherNights, mapTrimmed } from '../../sleep/trimming';
 import { type Night, type NightContents, REPORTS } from '../../sleep/types';
 import { concat, groupBy } from '../../utils/collections';
 import { sum } from '../../utils/math';
@@ -61,8 +61,8 @@ export async function readContents(
     cache.samples(live, near),
   );
   return new Map(
-    trimHistory(samples, rankingOf(sources))
-      .nights.filter((night) => blockOf(night.day) === block)
+    mapTrimmed(gatherNights(samples, rankingOf(sources)), (night) => night)
+      .filter((night) => blockOf(night.day) === block)
       .map((night) => [night.day, contentsOf(night)]),
   );
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DAY_MS, MINUTE_MS, weekdayOf } from '../../sleep/time';
 import { type Night, REPORTS } from '../../sleep/types';
+import { placeOf } from '../../utils/collections';
 
 /** Bounded, so that every stored time can be shown as a date. */
 const dayNumber = z.int().min(0).max(3_000_000);
@@ -59,8 +60,7 @@ export interface BlockSummary extends Omit<StoredSummary, 'names' | 'nights'> {
 
 export function packSummary(summary: BlockSummary): StoredSummary {
   const names: string[] = [];
-  const place = (name: string): number =>
-    names.includes(name) ? names.indexOf(name) : names.push(name) - 1;
+
   const ms = (minutes: number): number => Math.round(minutes * MINUTE_MS);
   const nights = summary.nights.map((night): z.infer<typeof storedNight> => {
     const { minutes, clock } = night;
@@ -81,8 +81,8 @@ export function packSummary(summary: BlockSummary): StoredSummary {
       ms(night.timeInBedMin),
       night.sampleCount,
       night.mismatchMin === null ? null : ms(night.mismatchMin),
-      night.mainSourceId === null ? null : place(night.mainSourceId),
-      place(clock.zone),
+      night.mainSourceId === null ? null : placeOf(names, night.mainSourceId),
+      placeOf(names, clock.zone),
       clock.offsetMin,
       clock.change && [clock.change.at - zero, clock.change.offsetMin],
     ];

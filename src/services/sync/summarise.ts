@@ -1,6 +1,7 @@
 import { reportsOf } from '../../sleep/contents';
-import { summariseNights, trimHistory } from '../../sleep/nights';
+import { summariseNights } from '../../sleep/nights';
 import { type RankedSource, rankingOf } from '../../sleep/sourceOrder';
+import { gatherNights } from '../../sleep/trimming';
 import type { Sample } from '../../sleep/types';
 import { groupBy, sameItems } from '../../utils/collections';
 import { blockOf, type BlockReader, samplesAround } from '../storage/blocks';
@@ -25,8 +26,10 @@ export async function summariseBlocks(
       batch[batch.length - 1],
       read,
     );
-    const history = trimHistory(samples, ranking);
-    const nights = groupBy(summariseNights(history), ({ day }) => blockOf(day));
+    const gathered = gatherNights(samples, ranking);
+    const nights = groupBy(summariseNights(gathered), ({ day }) =>
+      blockOf(day),
+    );
     const rivals = ranking.filter((id) =>
       samples.some(
         ({ sourceId, stage }) => sourceId === id && stage !== 'inBed',
@@ -35,7 +38,7 @@ export async function summariseBlocks(
     for (const block of batch) {
       summaries.set(block, {
         nights: nights.get(block) ?? [],
-        refusedDays: history.refusedDays.filter(
+        refusedDays: gathered.refusedDays.filter(
           (day) => blockOf(day) === block,
         ),
         sources: sourceUses(await read(block)),

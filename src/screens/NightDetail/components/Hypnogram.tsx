@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AxisLabels } from '../../../components/AxisLabels';
 import { Typography } from '../../../components/Typography';
+import { isWithin } from '../../../sleep/periods';
 import { HOUR_MS, wallTime } from '../../../sleep/time';
 import type { Night, NightContents, SegmentStage } from '../../../sleep/types';
 import { useClock } from '../../../stores';
@@ -41,10 +42,8 @@ export const Hypnogram = observer(({ night, contents }: Props) => {
       night.minutes[stage] > 0 || (night.hasStages && stage !== 'unspecified'),
   );
   const segments =
-    contents?.segments.filter(
-      ({ start, end }) =>
-        start >= contents.mainSleep.bed.start &&
-        end <= contents.mainSleep.bed.end,
+    contents?.segments.filter((each) =>
+      isWithin(each, contents.mainSleep.bed),
     ) ?? [];
   const from = segments[0]?.start ?? night.bedtime;
   const length = (segments[segments.length - 1]?.end ?? night.wakeTime) - from;
