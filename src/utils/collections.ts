@@ -23,7 +23,6 @@ export function firstIndex<T>(
   items: ArrayLike<T>,
   passes: (item: T) => boolean,
 ): number {
-  'worklet';
   let low = 0;
   let high = items.length;
   while (low < high) {

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import type { Measure } from '../sleep/measures';
 import { DAY_MS, MINUTE_MS } from '../sleep/time';
-import { round } from './math';
+import { modulo, round } from './math';
 
 dayjs.extend(utc);
 
@@ -75,14 +75,13 @@ export function formatDayRange(first: number, last: number): string {
   return first === last ? to : `${from} – ${to}`;
 }
 
-/** Minutes after midnight as "23:05" or "11:05 PM". The axis calls it each frame. */
+/** Minutes after midnight as "23:05" or "11:05 PM". */
 export function formatClock(
   minutes: number,
   uses24Hours: boolean,
   withSeconds = false,
 ): string {
-  'worklet';
-  const total = ((Math.floor(minutes * 60 + 1e-4) % 86400) + 86400) % 86400;
+  const total = modulo(Math.floor(minutes * 60 + 1e-4), DAY_MS / 1000);
   const two = (value: number): string => (value < 10 ? '0' : '') + value;
   const hour = Math.floor(total / 3600);
   const rest =

@@ -5,7 +5,6 @@ export function clamp(value: number, min: number, max: number): number {
 
 /** A remainder that is never negative. */
 export function modulo(value: number, divisor: number): number {
-  'worklet';
   return ((value % divisor) + divisor) % divisor;
 }
 

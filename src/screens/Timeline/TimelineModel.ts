@@ -3,6 +3,7 @@ import { monthOf } from '../../sleep/time';
 import type { Night, Segment, Span } from '../../sleep/types';
 import type { AppStores } from '../../stores/AppStores';
 import { range } from '../../utils/collections';
+import { clamp } from '../../utils/math';
 import type { Scene } from './drawing';
 import { axisMinute, laneShape, runsOf, segmentAt } from './laneShape';
 import {
@@ -80,9 +81,11 @@ export class TimelineModel {
 
   /** The lanes that can come into view before the centre moves again. */
   get labelled(): { slot: number; night: Night }[] {
-    return this.lanesWithin(
-      this.stores.preferences.values.laneCount + STRIDE / 2 + 1,
-    );
+    const { first, last } = this.slots;
+    const half = Math.ceil(this.view.lanes / 2);
+    // Near an end of the history, the lanes in view all lie to one side.
+    const middle = clamp(this.centre, first + half, last - half);
+    return this.lanesWithin(half + STRIDE / 2 + 1, middle);
   }
 
   get scene(): Scene {
@@ -193,8 +196,11 @@ export class TimelineModel {
     return Math.round(this.stores.timeline.passingSlot / STRIDE) * STRIDE || 0;
   }
 
-  private lanesWithin(reach: number): { slot: number; night: Night }[] {
-    return range(this.centre - reach, this.centre + reach).flatMap((slot) => {
+  private lanesWithin(
+    reach: number,
+    middle = this.centre,
+  ): { slot: number; night: Night }[] {
+    return range(middle - reach, middle + reach).flatMap((slot) => {
       const night = this.stores.timeline.nightIn(slot);
       return night ? { slot, night } : [];
     });

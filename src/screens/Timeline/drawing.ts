@@ -6,11 +6,11 @@ import {
   layOutLanes,
   type Plot,
   slotAt,
-  ticksIn,
   timePosition,
   turned,
 } from './geometry';
 import type { LaneShape, Runs } from './laneShape';
+import { ticksIn } from './ticks';
 import type { SlotRange, Viewport } from './viewport';
 
 /** The lanes near the view. */
@@ -41,17 +41,19 @@ const STAGE_WIDTH: Record<SegmentStage, number> = {
 };
 /** Keeps a 30-second wake-up in sight at 24 h. */
 const THINNEST = 1.2;
+/** Paths are in whole units, which are far quicker to write and read than decimals. */
+export const UNITS_PER_POINT = 6;
 const CORNER = 7;
 const ARROW = 6;
 
-function tenths(value: number): number {
+function units(value: number): number {
   'worklet';
-  return Math.round(value * 10) / 10;
+  return Math.round(value * UNITS_PER_POINT);
 }
 
 function point(plot: Plot, time: number, lane: number): string {
   'worklet';
-  return turned(plot, tenths(time), tenths(lane)).join(' ');
+  return turned(plot, units(time), units(lane)).join(' ');
 }
 
 /** A rectangle for each run, between two lane positions and cut to the plot. */
@@ -63,8 +65,8 @@ function bars(
   far: number,
 ): string {
   'worklet';
-  const a = tenths(Math.max(near, plot.laneStart));
-  const b = tenths(Math.min(far, plot.laneStart + plot.laneLength));
+  const a = units(Math.max(near, plot.laneStart));
+  const b = units(Math.min(far, plot.laneStart + plot.laneLength));
   const { offset } = view;
   const end = offset + view.zoom;
   const scale = plot.timeLength / view.zoom;
@@ -73,8 +75,8 @@ function bars(
     if (runs[i + 1] > offset) {
       const start = (Math.max(runs[i], offset) - offset) * scale;
       const stop = (Math.min(runs[i + 1], end) - offset) * scale;
-      const from = tenths(plot.timeStart + start);
-      const to = tenths(plot.timeStart + Math.max(stop, start + THINNEST));
+      const from = units(plot.timeStart + start);
+      const to = units(plot.timeStart + Math.max(stop, start + THINNEST));
       path += plot.rows
         ? `M${from} ${a}H${to}V${b}H${from}z`
         : `M${a} ${from}H${b}V${to}H${a}z`;
@@ -86,9 +88,13 @@ function bars(
 function gridLines(plot: Plot, view: Viewport): string {
   'worklet';
   const across = `l${point(plot, 0, plot.laneLength)}`;
-  return ticksIn(plot, view)
-    .map(({ position }) => `M${point(plot, position, plot.laneStart)}${across}`)
-    .join('');
+  const { step, first, last } = ticksIn(plot, view);
+  let path = '';
+  for (let tick = first; tick <= last; tick++) {
+    const at = timePosition(plot, view, tick * step);
+    path += `M${point(plot, at, plot.laneStart)}${across}`;
+  }
+  return path;
 }
 
 /** A rounded frame around a lane and its date. */
@@ -99,10 +105,10 @@ function frame(plot: Plot, near: number, breadth: number): string {
     plot,
     plot.timeStart + plot.timeLength + 2,
     breadth - 2,
-  ).map((side) => tenths(side - 2 * CORNER));
-  const r = CORNER;
+  ).map((side) => units(side - 2 * CORNER));
+  const r = units(CORNER);
   const arc = `a${r} ${r} 0 0 1`;
-  return `M${tenths(x + r)} ${tenths(y)}h${w}${arc} ${r} ${r}v${h}${arc} ${-r} ${r}h${-w}${arc} ${-r} ${-r}v${-h}${arc} ${r} ${-r}z`;
+  return `M${units(x) + r} ${units(y)}h${w}${arc} ${r} ${r}v${h}${arc} ${-r} ${r}h${-w}${arc} ${-r} ${-r}v${-h}${arc} ${r} ${-r}z`;
 }
 
 /** An arrowhead past an end of the axis, where sleep goes on beyond 18:00. */

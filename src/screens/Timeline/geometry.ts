@@ -25,15 +25,7 @@ export interface LaneLayout {
   origin: number;
 }
 
-export interface Tick {
-  /** Counted from 18:00. */
-  number: number;
-  minute: number;
-  position: number;
-}
-
 const FOCUS_WEIGHT = 3.4;
-const TICK_STEPS = [1, 2, 5, 10, 15, 30, 60, 120, 180, 360, 720];
 
 export function plotFor(
   size: { width: number; height: number },
@@ -76,20 +68,6 @@ export function timePosition(
 export function timeShare(plot: Plot, position: number): number {
   'worklet';
   return (position - plot.timeStart) / plot.timeLength;
-}
-
-/** The ticks in view, at the finest step that leaves room for their labels. */
-export function ticksIn(plot: Plot, view: Viewport): Tick[] {
-  'worklet';
-  const least = (plot.tickRoom / plot.timeLength) * view.zoom;
-  const step = TICK_STEPS.find((minutes) => minutes >= least) ?? view.zoom;
-  const ticks: Tick[] = [];
-  const last = (view.offset + view.zoom) / step;
-  for (let number = Math.ceil(view.offset / step); number <= last; number++) {
-    const minute = number * step;
-    ticks.push({ number, minute, position: timePosition(plot, view, minute) });
-  }
-  return ticks;
 }
 
 /** The focus stays mid-screen, except near either end of the history. */

@@ -12,7 +12,6 @@ import type { Viewport } from './viewport';
 const AXIS_START_MIN = 18 * 60;
 
 export function axisLabel(minute: number, uses24Hours: boolean): string {
-  'worklet';
   return formatClock(AXIS_START_MIN + minute, uses24Hours).replace(':00 ', ' ');
 }
 

@@ -1,8 +1,6 @@
 import {
   type GestureTouchEvent,
-  useCompetingGestures,
   usePanGesture,
-  useTapGesture,
 } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -53,7 +51,7 @@ export function useGestures(
   { live, target, settle }: Motion,
   scene: SharedValue<Scene>,
   pickAt: TimelineModel['pickAt'],
-): ReturnType<typeof useCompetingGestures> {
+): ReturnType<typeof usePanGesture> {
   const touch = useSharedValue<Touch | null>(null);
 
   const fingers = ({ allTouches: [a, b] }: GestureTouchEvent) => {
@@ -102,7 +100,28 @@ export function useGestures(
     }
   };
 
-  const pan = usePanGesture({
+  const tap = ([time, lane]: [number, number]): void => {
+    'worklet';
+    const view = live.get();
+    const { slots } = scene.get();
+    const slot = slotAt(
+      layOutLanes(plot, view, slots),
+      Math.max(lane, plot.laneStart + 1),
+    );
+    if (time < plot.timeStart) {
+      settle(atRest({ ...target.get(), slot }, slots), STEP_MS);
+    } else {
+      const minute = view.offset + view.zoom * timeShare(plot, time);
+      scheduleOnRN(
+        pickAt,
+        slot,
+        minute,
+        (TAP_REACH * view.zoom) / plot.timeLength,
+      );
+    }
+  };
+
+  return usePanGesture({
     testID: 'timeline-pan',
     minDistance: SLOP,
     onBegin: ({ x, y }) => {
@@ -151,6 +170,13 @@ export function useGestures(
             ? zoomedAround(from, from.zoom / scale, now.minute, share)
             : withLanes(from, from.lanes / scale),
         );
+      }
+    },
+
+    onTouchesUp: () => {
+      const now = touch.get();
+      if (now?.kind === 'press') {
+        tap(now.origin);
       }
     },
 
@@ -206,33 +232,4 @@ export function useGestures(
       }
     },
   });
-
-  const tap = useTapGesture({
-    maxDistance: SLOP,
-    onActivate: ({ x, y }) => {
-      if (touch.get()?.kind !== 'press') {
-        return;
-      }
-      const view = live.get();
-      const { slots } = scene.get();
-      const [time, lane] = turned(plot, x, y);
-      const slot = slotAt(layOutLanes(plot, view, slots), lane);
-      if (lane < plot.laneStart) {
-        return;
-      }
-      if (time < plot.timeStart) {
-        settle(atRest({ ...target.get(), slot }, slots), STEP_MS);
-      } else {
-        const minute = view.offset + view.zoom * timeShare(plot, time);
-        scheduleOnRN(
-          pickAt,
-          slot,
-          minute,
-          (TAP_REACH * view.zoom) / plot.timeLength,
-        );
-      }
-    },
-  });
-
-  return useCompetingGestures(pan, tap);
 }

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   type DerivedValue,
   type SharedValue,
@@ -10,7 +10,6 @@ import Animated, {
 import { Typography } from '../../../components/Typography';
 import { CHART_TEXT_SCALE } from '../../../theme';
 import { formatDay } from '../../../utils/format';
-import { clamp } from '../../../utils/math';
 import type { Scene } from '../drawing';
 import { laneEdge, type LaneLayout, layOutLanes, type Plot } from '../geometry';
 import type { TimelineModel } from '../TimelineModel';
@@ -19,35 +18,28 @@ import type { Viewport } from '../viewport';
 const SIZE = 56;
 /** Below this lane width, a three-letter weekday touches its neighbour. */
 const NARROW_LANE = 29;
-const FADE = 10;
 
 interface LabelProps {
-  plot: Plot;
+  rows: boolean;
   layout: DerivedValue<LaneLayout>;
   slot: number;
   day: number;
   form: 'focused' | 'plain' | 'narrow';
 }
 
+/** It moves within the strip of labels only while the focus passes it. */
 const DateLabel = memo(
-  ({ plot, layout, slot, day, form }: LabelProps): ReactElement => {
-    const { rows, laneStart, laneLength } = plot;
+  ({ rows, layout, slot, day, form }: LabelProps): ReactElement => {
     const place = useAnimatedStyle(() => {
       const lanes = layout.get();
       const middle = (laneEdge(lanes, slot) + laneEdge(lanes, slot + 1)) / 2;
-      const inside = Math.min(
-        middle - laneStart,
-        laneStart + laneLength - middle,
-      );
-      return inside <= 0
-        ? { opacity: 0 }
-        : {
-            opacity: clamp(inside / Math.min(FADE, lanes.unit / 2), 0, 1),
-            transform: [rows ? { translateY: middle } : { translateX: middle }],
-          };
+      const start = Math.round((middle - lanes.origin - SIZE / 2) * 4) / 4;
+      // As text, an unchanged transform compares equal and costs nothing.
+return { transform: `translate${rows ? 'Y' : 'X'}(${start}px)` };
     });
     return (
       <Animated.View
+        testID="date"
         style={[
           styles.label,
           rows ? styles.beside : styles.above,
@@ -74,29 +66,46 @@ interface Props {
 }
 
 export const DateLabels = observer(({ model, plot, live, scene }: Props) => {
+  const { rows, laneStart, laneLength, timeStart } = plot;
   const layout = useDerivedValue(() =>
     layOutLanes(plot, live.get(), scene.get().slots),
   );
+  const slide = useAnimatedStyle(() => {
+    const shift = layout.get().origin - laneStart;
+    return {
+      transform: [rows ? { translateY: shift } : { translateX: shift }],
+    };
+  });
   const { view, slots } = model;
   const form =
     layOutLanes(plot, view, slots).unit < NARROW_LANE ? 'narrow' : 'plain';
   return (
-    <>
-      {model.labelled.map(({ slot, night }) => (
-        <DateLabel
-          key={slot}
-          plot={plot}
-          layout={layout}
-          slot={slot}
-          day={night.day}
-          form={slot === view.slot ? 'focused' : form}
-        />
-      ))}
-    </>
+    <View
+      style={[
+        styles.window,
+        rows
+          ? { top: laneStart, height: laneLength, width: timeStart }
+          : { left: laneStart, width: laneLength, height: timeStart },
+      ]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, slide]}>
+        {model.labelled.map(({ slot, night }) => (
+          <DateLabel
+            key={slot}
+            rows={rows}
+            layout={layout}
+            slot={slot}
+            day={night.day}
+            form={slot === view.slot ? 'focused' : form}
+          />
+        ))}
+      </Animated.View>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  window: { position: 'absolute', overflow: 'hidden' },
   label: {
     position: 'absolute',
     alignItems: 'center',
@@ -104,7 +113,7 @@ const styles = StyleSheet.create({
     width: SIZE,
     height: SIZE,
   },
-  above: { top: -3, left: -SIZE / 2 },
-  beside: { top: -SIZE / 2, left: 3 },
+  above: { top: -3 },
+  beside: { left: 3 },
   inLine: { flexDirection: 'row', gap: 3 },
 });

@@ -6,10 +6,15 @@ import Animated, {
   useAnimatedProps,
   useDerivedValue,
 } from 'react-native-reanimated';
-import Svg, { Path, type PathProps } from 'react-native-svg';
+import Svg, { G, Path, type PathProps } from 'react-native-svg';
 import type { SegmentStage } from '../../../sleep/types';
 import { usePalette } from '../../../theme';
-import { draw, type Layer, type Scene } from '../drawing';
+import {
+  draw,
+  type Layer,
+  type Scene,
+  UNITS_PER_POINT as POINT,
+} from '../drawing';
 import type { Plot } from '../geometry';
 import type { Viewport } from '../viewport';
 
@@ -52,15 +57,17 @@ export const Lanes = memo(
         stage,
         { fill: palette.stage[stage] },
       ]),
-      ['clockChange', { stroke: palette.text, strokeDasharray: '3 3' }],
+      ['clockChange', { stroke: palette.text, strokeDasharray: [3 * POINT] }],
       ['overflow', { fill: palette.text }],
-      ['selected', { stroke: palette.text, strokeWidth: 2 }],
+      ['selected', { stroke: palette.text, strokeWidth: 2 * POINT }],
     ];
     return (
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        {layers.map(([name, paint]) => (
-          <LayerPath key={name} name={name} paths={paths} {...paint} />
-        ))}
+        <G transform={`scale(${1 / POINT})`} strokeWidth={POINT}>
+          {layers.map(([name, paint]) => (
+            <LayerPath key={name} name={name} paths={paths} {...paint} />
+          ))}
+        </G>
       </Svg>
     );
   },

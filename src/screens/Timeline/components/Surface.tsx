@@ -45,7 +45,12 @@ export const Surface = observer(({ model, plot }: Props) => {
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <View key={String(plot.rows)} aria-hidden style={styles.picture}>
           <Lanes plot={plot} live={live} scene={scene} stages={shownStages} />
-          <TimeLabels plot={plot} live={live} uses24Hours={uses24Hours} />
+          <TimeLabels
+            plot={plot}
+            live={live}
+            uses24Hours={uses24Hours}
+            firstView={first.view}
+          />
           <DateLabels model={model} plot={plot} live={live} scene={scene} />
         </View>
       </View>

@@ -1,24 +1,21 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { memo, type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
-  type DerivedValue,
   type SharedValue,
-  useAnimatedProps,
+  useAnimatedReaction,
   useAnimatedStyle,
-  useDerivedValue,
 } from 'react-native-reanimated';
-import { CHART_TEXT_SCALE, themed } from '../../../theme';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Typography } from '../../../components/Typography';
+import { CHART_TEXT_SCALE } from '../../../theme';
 import { range } from '../../../utils/collections';
-import { type Plot, type Tick, ticksIn } from '../geometry';
+import { type Plot, timePosition } from '../geometry';
 import { axisLabel } from '../labels';
+import { type Ruler, rulerFor, servesView } from '../ticks';
 import type { Viewport } from '../viewport';
 
-// A text input is the one kind of text that the UI thread can rewrite.
-const AnimatedText = Animated.createAnimatedComponent(TextInput);
-
 const WIDTH = 64;
-const HEIGHT = 18;
-const OUT_OF_SIGHT = -100;
+const HEIGHT = 16;
 
 interface Props {
   plot: Plot;
@@ -26,78 +23,99 @@ interface Props {
   uses24Hours: boolean;
 }
 
-interface LabelProps extends Omit<Props, 'live'> {
-  index: number;
-  ticks: DerivedValue<(Tick | undefined)[]>;
-}
-
-function TimeLabel({
+/** One view that the UI thread slides and stretches, with labels spaced along it. */
+function Labels({
   plot,
-  ticks,
-  index,
+  live,
   uses24Hours,
-}: LabelProps): ReactElement {
-  const styles = useStyles();
-  const { rows } = plot;
+  ruler,
+}: Props & { ruler: Ruler }): ReactElement {
+  const { rows, timeStart, timeLength } = plot;
+  const { step, first, last } = ruler;
+  // A label that is centred on the first minute in view still shows whole.
+  const clipAt = timeStart - (rows ? WIDTH : HEIGHT) / 2;
   const place = useAnimatedStyle(() => {
-    const at = ticks.get()[index]?.position ?? OUT_OF_SIGHT;
-    return { transform: [rows ? { translateX: at } : { translateY: at }] };
-  });
-  const words = useAnimatedProps(() => {
-    const tick = ticks.get()[index];
-    const text = tick ? axisLabel(tick.minute, uses24Hours) : '';
-    return { text, defaultValue: text };
+    const view = live.get();
+    const start = timePosition(plot, view, first * step) - clipAt;
+    const length = (step / view.zoom) * timeLength;
+    return rows
+      ? { width: length, transform: [{ translateX: start }] }
+      : { height: length, transform: [{ translateY: start }] };
   });
   return (
-    <AnimatedText
-      readOnly
-      aria-disabled
-      maxFontSizeMultiplier={CHART_TEXT_SCALE}
-      underlineColorAndroid="transparent"
-      animatedProps={words}
+    <View
       style={[
-        styles.label,
-        rows ? styles.above : [styles.beside, { width: plot.laneStart - 5 }],
-        place,
+        styles.window,
+        rows
+          ? { left: clipAt, height: plot.laneStart }
+          : { top: clipAt, width: plot.laneStart },
       ]}
-    />
+    >
+      <Animated.View style={place}>
+        {range(0, last - first).map((index) => (
+          <Typography
+            key={index}
+            testID="tick"
+            variant="tick"
+            maxFontSizeMultiplier={CHART_TEXT_SCALE}
+            style={
+              rows
+                ? [styles.above, { left: `${index * 100}%` }]
+                : [styles.beside, { top: `${index * 100}%` }]
+            }
+          >
+            {axisLabel((first + index) * step, uses24Hours)}
+          </Typography>
+        ))}
+      </Animated.View>
+    </View>
   );
 }
 
-/** A fixed set of labels, which take turns at the ticks in view. */
+/** React renders only when the view outgrows the labels that it has. */
 export const TimeLabels = memo(
-  ({ plot, live, uses24Hours }: Props): ReactElement[] => {
-    const count = Math.floor(plot.timeLength / plot.tickRoom) + 1;
-    const ticks = useDerivedValue(() => {
-      const byLabel: (Tick | undefined)[] = [];
-      // A tick keeps its label for as long as it stays in view.
-      for (const tick of ticksIn(plot, live.get())) {
-        byLabel[tick.number % count] = tick;
-      }
-      return byLabel;
-    });
-    return range(0, count - 1).map((index) => (
-      <TimeLabel
-        key={index}
-        index={index}
-        plot={plot}
-        ticks={ticks}
-        uses24Hours={uses24Hours}
-      />
-    ));
+  ({ firstView, ...props }: Props & { firstView: Viewport }): ReactElement => {
+    const { plot, live } = props;
+    const [ruler, setRuler] = useState(() => rulerFor(plot, firstView));
+    useAnimatedReaction(
+      () =>
+        servesView(ruler, plot, live.get()) ? null : rulerFor(plot, live.get()),
+      (wanted, before) => {
+        if (
+          wanted &&
+          (wanted.step !== before?.step || wanted.first !== before.first)
+        ) {
+          scheduleOnRN(setRuler, wanted);
+        }
+      },
+    );
+    // A new key gives new labels their place in the frame in which they appear.
+    return (
+      <Labels key={`${ruler.step} ${ruler.first}`} ruler={ruler} {...props} />
+    );
   },
 );
 
-const useStyles = themed((palette) =>
-  StyleSheet.create({
-    label: {
-      position: 'absolute',
-      height: HEIGHT,
-      padding: 0,
-      fontSize: 11,
-      color: palette.quietText,
-    },
-    beside: { top: -HEIGHT / 2, textAlign: 'right' },
-    above: { top: 5, left: -WIDTH / 2, width: WIDTH, textAlign: 'center' },
-  }),
-);
+const styles = StyleSheet.create({
+  window: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    overflow: 'hidden',
+  },
+  beside: {
+    position: 'absolute',
+    right: 5,
+    marginTop: -HEIGHT / 2,
+    lineHeight: HEIGHT,
+  },
+  above: {
+    position: 'absolute',
+    top: 7,
+    width: WIDTH,
+    marginLeft: -WIDTH / 2,
+    textAlign: 'center',
+  },
+});
