@@ -6,7 +6,7 @@ import { NoNights } from '../../components/NoNights';
 import { Page } from '../../components/Page';
 import { SyncFooter } from '../../components/SyncFooter';
 import { Typography } from '../../components/Typography';
-import { useHistory, usePreferences } from '../../stores';
+import { useHistory } from '../../stores';
 import { SPACE } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 import { NightRows } from './components/NightRows';
@@ -14,7 +14,6 @@ import { NightRows } from './components/NightRows';
 export const NightsListScreen = observer(
   ({ navigation }: ScreenProps<'NightsList'>) => {
     const { matching } = useHistory();
-    const { sortBy } = usePreferences().values;
     return (
       <Page>
         <View style={styles.header}>
@@ -38,8 +37,7 @@ export const NightsListScreen = observer(
           />
         </View>
         <Filters />
-        {/* A new order starts again from its first page. */}
-        {matching.length > 0 ? <NightRows key={sortBy} /> : <NoNights />}
+        {matching.length > 0 ? <NightRows /> : <NoNights />}
         <SyncFooter />
       </Page>
     );

@@ -1,46 +1,48 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { Easing } from 'react-native';
 import { sameItems } from '../../utils/collections';
 
 const DURATION_MS = 280;
-const ease = Easing.out(Easing.cubic);
+const easeOut = Easing.out(Easing.cubic);
 
 /**
- * Moves to new numbers over a few frames, or at once if `animates` says no.
- * It costs nothing until they change, which keeps rows cheap to scroll.
+ * Interpolates from the displayed values to a new `target`. It jumps instead if
+ * `resetKey` changed too, or if `shouldAnimate` returns false. Unlike a shared
+ * value per bar segment, it adds no cost to a row whose `target` is constant.
  */
 export function useTween(
   target: readonly number[],
-  animates: () => boolean,
+  resetKey: number,
+  shouldAnimate: () => boolean,
 ): readonly number[] {
-  const [tween, setTween] = useState({ target, now: target });
-  if (!sameItems(target, tween.target)) {
-    setTween({ target, now: animates() ? tween.now : target });
+  const [tween, setTween] = useState({ resetKey, from: target, to: target });
+  const [values, setValues] = useState(target);
+
+  if (resetKey !== tween.resetKey || !sameItems(target, tween.to)) {
+    const isAnimated = resetKey === tween.resetKey && shouldAnimate();
+    const from = isAnimated ? values : target;
+    setTween({ resetKey, from, to: target });
+    setValues(from);
   }
 
-  const latest = useRef(tween.now);
   useLayoutEffect(() => {
-    latest.current = tween.now;
-  });
-  useLayoutEffect(() => {
-    const from = latest.current;
-    const to = tween.target;
+    const { from, to } = tween;
     if (from === to) {
       return;
     }
-    let began: number | undefined;
-    let frame = requestAnimationFrame(function step(time) {
-      began ??= time;
-      const share = ease((time - began) / DURATION_MS);
-      const now =
-        share < 1 ? to.map((end, i) => from[i] + (end - from[i]) * share) : to;
-      setTween({ target: to, now });
-      if (share < 1) {
-        frame = requestAnimationFrame(step);
+    let startTime: number | undefined;
+    let frameId = requestAnimationFrame(function updateValues(time) {
+      startTime ??= time;
+      if (time - startTime >= DURATION_MS) {
+        setValues(to);
+        return;
       }
+      const progress = easeOut((time - startTime) / DURATION_MS);
+      setValues(to.map((end, i) => from[i] + (end - from[i]) * progress));
+      frameId = requestAnimationFrame(updateValues);
     });
-    return () => cancelAnimationFrame(frame);
-  }, [tween.target]);
+    return () => cancelAnimationFrame(frameId);
+  }, [tween]);
 
-  return tween.now;
+  return values;
 }

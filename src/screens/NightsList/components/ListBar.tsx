@@ -1,27 +1,31 @@
+import { computed, type IObservableValue } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 import { Spread } from '../../../components/Spread';
 import { Typography } from '../../../components/Typography';
-import { firstDayOf } from '../../../sleep/time';
+import { firstDayOf, monthOf } from '../../../sleep/time';
 import { useHistory, usePreferences } from '../../../stores';
 import { SPACE } from '../../../theme';
 import { formatCount, formatDay } from '../../../utils/format';
 import { SortMenu } from './SortMenu';
 
 interface Props {
-  /** The month that the list has scrolled to, or null at its top. */
-  month: number | null;
+  firstVisibleIndex: IObservableValue<number>;
 }
 
-export const ListBar = observer(({ month }: Props) => {
+export const ListBar = observer(({ firstVisibleIndex }: Props) => {
   const { matching } = useHistory();
   const byDate = usePreferences().values.sortBy === 'date';
-  const day = month === null ? matching[0].day : firstDayOf(month);
+  // Computed, so that scrolling re-renders the bar only when `month` changes.
+  const month = computed(() => {
+    const index = Math.min(firstVisibleIndex.get(), matching.length - 1);
+    return monthOf(matching[index].day);
+  }).get();
   return (
     <Spread style={styles.bar}>
       <Spread style={styles.titles}>
         <Typography variant="heading" role="heading" aria-level={2}>
-          {byDate ? formatDay(day, 'MMMM YYYY') : 'Best first'}
+          {byDate ? formatDay(firstDayOf(month), 'MMMM YYYY') : 'Best first'}
         </Typography>
         <Typography variant="caption">
           {formatCount(matching.length, 'night')}

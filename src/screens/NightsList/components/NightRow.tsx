@@ -15,17 +15,17 @@ import { rowText } from '../rowText';
 import { StackedBar } from './StackedBar';
 
 interface Props extends ListItem {
+  index: number;
   shown: readonly SegmentStage[];
   scale: number;
   starred: boolean;
   onOpen(day: number): void;
-  /** Whether a row at this offset should animate its bar. */
-  animatesAt(offset: number): boolean;
-  onHeight?(height: number): void;
+  shouldAnimate(index: number): boolean;
+  onLayout(height: number): void;
 }
 
 export const NightRow = memo((props: Props): ReactElement => {
-  const { night, heading, shown, scale, starred, onHeight } = props;
+  const { night, heading, shown, scale, starred, onLayout } = props;
   const { day } = night;
   const styles = useStyles();
   const clock = useClock();
@@ -33,7 +33,7 @@ export const NightRow = memo((props: Props): ReactElement => {
   const text = rowText(night, shown);
   const spoken = [date, ...Object.values(text), starred && 'standout night'];
   return (
-    <>
+    <View style={[styles.container, { top: props.offset }]}>
       {heading > 0 && (
         <View style={[styles.month, { height: heading }]}>
           <Typography variant="heading" role="heading" aria-level={2}>
@@ -46,9 +46,7 @@ export const NightRow = memo((props: Props): ReactElement => {
         aria-label={spoken.filter(Boolean).join(', ')}
         accessibilityHint={speakStages(night, shown)}
         onPress={() => props.onOpen(day)}
-        onLayout={
-          onHeight && ((event) => onHeight(event.nativeEvent.layout.height))
-        }
+        onLayout={(event) => onLayout(event.nativeEvent.layout.height)}
         style={[
           styles.row,
           props.opensCard && styles.first,
@@ -74,7 +72,8 @@ export const NightRow = memo((props: Props): ReactElement => {
                 ? (100 * night.minutes[stage]) / scale
                 : 0,
             )}
-            animates={() => props.animatesAt(props.offset)}
+            day={day}
+            shouldAnimate={() => props.shouldAnimate(props.index)}
           />
         )}
         <Spread>
@@ -82,12 +81,13 @@ export const NightRow = memo((props: Props): ReactElement => {
           <Typography variant="caption">{text.wakeUps}</Typography>
         </Spread>
       </Touchable>
-    </>
+    </View>
   );
 });
 
 const useStyles = themed((palette) =>
   StyleSheet.create({
+    container: { position: 'absolute', width: '100%' },
     month: {
       justifyContent: 'flex-end',
       paddingBottom: SPACE.sm,

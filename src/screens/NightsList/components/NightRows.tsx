@@ -1,120 +1,76 @@
+import { observable, runInAction } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useMemo, useRef, useState } from 'react';
-import {
-  FlatList,
-  type ListRenderItem,
-  RefreshControl,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { Notices } from '../../../components/Notices';
-import { useOpenNight } from '../../../hooks/useOpenNight';
 import { useSize } from '../../../hooks/useSize';
-import { monthOf } from '../../../sleep/time';
 import { useHistory, usePreferences, useSync } from '../../../stores';
 import { SPACE, usePalette } from '../../../theme';
 import { firstIndex } from '../../../utils/collections';
-import { type ListItem, listItems } from '../listItems';
+import { listItems } from '../listItems';
 import { ListBar } from './ListBar';
-import { NightRow } from './NightRow';
+import { VirtualizedRows } from './VirtualizedRows';
 
-const PAGE_NIGHTS = 180;
-const ROW_HEIGHT = 78;
-/** These rows are measured, and all grow to the tallest: text may be large. */
-const FIRST_ROWS = 9;
-
-const keyOfItem = (item: ListItem): string => String(item.night.day);
+const PAGE_SIZE = 180;
+const MIN_ROW_HEIGHT = 78;
+/** Layout rounds heights to physical pixels, by less than this many points. */
+const ROUNDING_TOLERANCE = 1;
 
 export const NightRows = observer(() => {
-  const { sorted, barScale, standoutsOf } = useHistory();
-  const { shownStages, values } = usePreferences();
+  const { sorted } = useHistory();
+  const { sortBy } = usePreferences().values;
   const { refresh } = useSync();
   const palette = usePalette();
-  const openNight = useOpenNight();
-  const reducedMotion = useReducedMotion();
   const screenHeight = useSafeAreaFrame().height;
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
 
-  const [count, setCount] = useState(PAGE_NIGHTS);
-  const [rowHeight, setRowHeight] = useState(ROW_HEIGHT);
-  const [month, setMonth] = useState<number | null>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  // An observable, so that scrolling re-renders only the children that read it.
+  const [firstVisibleIndex] = useState(() => observable.box(0));
+  const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
+  const [rowHeight, setRowHeight] = useState(MIN_ROW_HEIGHT);
   const [refreshing, setRefreshing] = useState(false);
-  const [notices, onNoticesLayout] = useSize();
-  const top = notices?.height ?? 0;
-  const scrolled = useRef(0);
+  const [noticesSize, onNoticesLayout] = useSize();
 
-  const byMonth = values.sortBy === 'date';
   const items = useMemo(
-    () => listItems(sorted, count, byMonth, rowHeight),
-    [sorted, count, byMonth, rowHeight],
+    () => listItems(sorted, itemLimit, sortBy === 'date', rowHeight),
+    [sorted, itemLimit, sortBy, rowHeight],
   );
-  const fitRow = useCallback((height: number) => {
-    setRowHeight((old) => Math.max(old, Math.round(height)));
+
+  // All rows share the height of the tallest, which depends on the font scale.
+  const handleRowLayout = useCallback((height: number) => {
+    setRowHeight((previous) =>
+      height > previous + ROUNDING_TOLERANCE ? Math.ceil(height) : previous,
+    );
   }, []);
-  const animatesAt = useCallback(
-    (offset: number) =>
-      !reducedMotion &&
-      offset > scrolled.current - 2 * rowHeight &&
-      offset < scrolled.current + screenHeight,
-    [reducedMotion, rowHeight, screenHeight],
-  );
-  const renderItem = useCallback<ListRenderItem<ListItem>>(
-    ({ item, index }) => (
-      <NightRow
-        {...item}
-        shown={shownStages}
-        scale={barScale}
-        starred={standoutsOf(item.night).length > 0}
-        onOpen={openNight}
-        animatesAt={animatesAt}
-        onHeight={index < FIRST_ROWS ? fitRow : undefined}
-      />
-    ),
-    [shownStages, barScale, standoutsOf, openNight, animatesAt, fitRow],
-  );
+
+  const handleScroll = (scrollOffset: number): void => {
+    const y = scrollOffset - (noticesSize?.height ?? 0);
+    const index = firstIndex(items, (item) => item.offset + item.length > y);
+    runInAction(() => firstVisibleIndex.set(index));
+    if (index > itemLimit - PAGE_SIZE / 2) {
+      setItemLimit(itemLimit + PAGE_SIZE);
+    }
+  };
+
+  // A new `sortBy` starts at its first row.
+  useLayoutEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    runInAction(() => firstVisibleIndex.set(0));
+  }, [sortBy, firstVisibleIndex]);
 
   return (
     <>
-      <ListBar month={month} />
-      <FlatList
+      <ListBar firstVisibleIndex={firstVisibleIndex} />
+      <ScrollView
+        ref={scrollViewRef}
         testID="nights"
-        data={items}
-        keyExtractor={keyOfItem}
-        renderItem={renderItem}
-        getItemLayout={(_, index) => ({
-          index,
-          offset: top + items[index].offset,
-          length: items[index].length,
-        })}
-        initialNumToRender={FIRST_ROWS}
-        maxToRenderPerBatch={6}
-        windowSize={7}
-        onEndReachedThreshold={6}
-        onEndReached={() => setCount(items.length + PAGE_NIGHTS)}
-        scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => {
-          const y = nativeEvent.contentOffset.y - top;
-          const passed = firstIndex(
-            items,
-            (item) => item.offset + item.heading > y,
-          );
-          scrolled.current = y;
-          setMonth(
-            byMonth && passed > 1 ? monthOf(items[passed - 1].night.day) : null,
-          );
-        }}
-        ListHeaderComponent={
-          <View onLayout={onNoticesLayout} style={styles.notices}>
-            <Notices />
-            {/* Leaves a gap under the notices only when there are some. */}
-            <View />
-          </View>
-        }
+        scrollEventThrottle={1}
+        onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.y)}
         refreshControl={
           <RefreshControl
             refreshing={refreshing}
@@ -127,7 +83,19 @@ export const NightRows = observer(() => {
           />
         }
         contentContainerStyle={[styles.rows, { paddingBottom }]}
-      />
+      >
+        <View onLayout={onNoticesLayout} style={styles.notices}>
+          <Notices />
+          {/* Leaves a gap under the notices only when there are some. */}
+          <View />
+        </View>
+        <VirtualizedRows
+          items={items}
+          firstVisibleIndex={firstVisibleIndex}
+          visibleRowCount={Math.floor(screenHeight / MIN_ROW_HEIGHT)}
+          onRowLayout={handleRowLayout}
+        />
+      </ScrollView>
     </>
   );
 });

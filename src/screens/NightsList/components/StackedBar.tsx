@@ -11,12 +11,13 @@ const HEIGHT = 14;
 interface Props {
   /** For each of `SEGMENT_STAGES`, its percentage of the full width. */
   widths: readonly number[];
-  animates(): boolean;
+  day: number;
+  shouldAnimate(): boolean;
 }
 
 export function StackedBar(props: Props): ReactElement {
   const palette = usePalette();
-  const widths = useTween(props.widths, props.animates);
+  const widths = useTween(props.widths, props.day, props.shouldAnimate);
   const total = sum(widths);
   return (
     <View style={[styles.bar, { width: `${total}%` }]}>

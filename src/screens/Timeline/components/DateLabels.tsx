@@ -35,7 +35,7 @@ const DateLabel = memo(
       const middle = (laneEdge(lanes, slot) + laneEdge(lanes, slot + 1)) / 2;
       const start = Math.round((middle - lanes.origin - SIZE / 2) * 4) / 4;
       // As text, an unchanged transform compares equal and costs nothing.
-return { transform: `translate${rows ? 'Y' : 'X'}(${start}px)` };
+      return { transform: `translate${rows ? 'Y' : 'X'}(${start}px)` };
     });
     return (
       <Animated.View
