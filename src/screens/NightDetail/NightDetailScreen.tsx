@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Deferred } from '../../components/Deferred';
 import { Message } from '../../components/Message';
 import { NightStepper } from '../../components/NightStepper';
 import { Page, PageScroll } from '../../components/Page';
@@ -57,7 +58,9 @@ export const NightDetailScreen = observer(
             <Swipeable newer={newer?.day} older={older?.day} onSwipe={open}>
               <Overview night={night} />
               <Comparisons night={night} />
-              <SourceShares day={day} />
+              <Deferred>
+                <SourceShares day={day} />
+              </Deferred>
             </Swipeable>
           </PageScroll>
         ) : (

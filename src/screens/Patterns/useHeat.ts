@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { measure } from '../../sleep/measures';
-import { usePatterns, usePreferences } from '../../stores';
+import { usePreferences } from '../../stores';
+import type { PatternStatistics } from '../../stores/PatternStatistics';
 import { heatScale } from './calendar';
 
 /** A night's value and heat level, both null if it lacks the measure. */
@@ -10,8 +11,10 @@ export interface Heat {
 }
 
 /** The heat of each night in range, by day. For use inside an observer. */
-export function useHeat(): ReadonlyMap<number, Heat> {
-  const { nights, measure: name, sortedValues } = usePatterns();
+export function useHeat(
+  statistics: PatternStatistics,
+): ReadonlyMap<number, Heat> {
+  const { nights, measure: name, sortedValues } = statistics;
   const { shownStages } = usePreferences();
   return useMemo(() => {
     const levelOf = heatScale(sortedValues);

@@ -3,6 +3,7 @@ import app from '../../../app.json';
 import privacy from '../../assets/privacy.json';
 import { Card } from '../../components/Card';
 import { Choice } from '../../components/Choice';
+import { Deferred } from '../../components/Deferred';
 import { Page, PageScroll } from '../../components/Page';
 import { Section } from '../../components/Section';
 import { SyncFooter } from '../../components/SyncFooter';
@@ -33,17 +34,19 @@ export const SettingsScreen = observer(() => {
           />
         </Section>
         <Sources />
-        <HistoryStatus />
-        <Section title="Privacy">
-          <Card>
-            {privacy.map((paragraph) => (
-              <Typography key={paragraph}>{paragraph}</Typography>
-            ))}
-          </Card>
-        </Section>
-        <Typography variant="caption" centred>
-          Nightlanes version {app.version}
-        </Typography>
+        <Deferred>
+          <HistoryStatus />
+          <Section title="Privacy">
+            <Card>
+              {privacy.map((paragraph) => (
+                <Typography key={paragraph}>{paragraph}</Typography>
+              ))}
+            </Card>
+          </Section>
+          <Typography variant="caption" centred>
+            Nightlanes version {app.version}
+          </Typography>
+        </Deferred>
       </PageScroll>
       <SyncFooter />
     </Page>

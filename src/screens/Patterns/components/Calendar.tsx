@@ -7,8 +7,11 @@ import { Swatch } from '../../../components/Swatch';
 import { Typography } from '../../../components/Typography';
 import { useOpenNight } from '../../../hooks/useOpenNight';
 import { nightsBetween } from '../../../sleep/baselines';
-import { useHistory, usePatterns } from '../../../stores';
-import type { DayRange } from '../../../stores/PatternsStore';
+import { useHistory } from '../../../stores';
+import type {
+  DayRange,
+  PatternStatistics,
+} from '../../../stores/PatternStatistics';
 import { SPACE, TOUCH_TARGET, usePalette } from '../../../theme';
 import { formatDayRange, formatMeasure } from '../../../utils/format';
 import { GRID_WEEKS, stripsOf, weeksIn } from '../calendar';
@@ -17,11 +20,15 @@ import { DayGrid } from './DayGrid';
 import { Figure } from './Figure';
 import { HeatStrip } from './HeatStrip';
 
-export const Calendar = observer(() => {
+interface Props {
+  statistics: PatternStatistics;
+}
+
+export const Calendar = observer(({ statistics }: Props) => {
   const palette = usePalette();
   const { nights } = useHistory();
-  const { days, measure, sortedValues } = usePatterns();
-  const heat = useHeat();
+  const { days, measure, sortedValues } = statistics;
+  const heat = useHeat(statistics);
   const openNight = useOpenNight();
   const [opened, setOpened] = useState<DayRange | null>(null);
   const isGrid = weeksIn(days) <= GRID_WEEKS;
@@ -48,7 +55,7 @@ export const Calendar = observer(() => {
       }
     >
       {isGrid ? (
-        <DayGrid days={days} heat={heat} onOpen={openNight} />
+        <DayGrid days={days} measure={measure} heat={heat} onOpen={openNight} />
       ) : (
         strips.map((strip) => (
           <HeatStrip
@@ -82,6 +89,7 @@ export const Calendar = observer(() => {
         >
           <DayGrid
             days={opened}
+            measure={measure}
             heat={heat}
             onOpen={(day) => {
               setOpened(null);

@@ -1,12 +1,11 @@
-import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
+import type { Measure } from '../../../sleep/measures';
 import { keyOf } from '../../../sleep/time';
 import { WEEKDAYS } from '../../../sleep/types';
-import { usePatterns } from '../../../stores';
-import type { DayRange } from '../../../stores/PatternsStore';
+import type { DayRange } from '../../../stores/PatternStatistics';
 import {
   CHART_TEXT_SCALE,
   themed,
@@ -23,15 +22,15 @@ const FIRST_STRONG_LEVEL = 3;
 
 interface Props {
   days: DayRange;
+  measure: Measure;
   heat: ReadonlyMap<number, Heat>;
   onOpen(day: number): void;
 }
 
 /** A few weeks as a wall calendar, in which each night can be tapped. */
-export const DayGrid = observer(({ days, heat, onOpen }: Props) => {
+export function DayGrid({ days, measure, heat, onOpen }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const { measure } = usePatterns();
 
   const cell = (day: number): ReactElement => {
     const inRange = day >= days.first && day <= days.last;
@@ -112,7 +111,7 @@ export const DayGrid = observer(({ days, heat, onOpen }: Props) => {
       })}
     </View>
   );
-});
+}
 
 const useStyles = themed((palette) =>
   StyleSheet.create({

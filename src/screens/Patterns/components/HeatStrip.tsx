@@ -3,17 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AxisLabels } from '../../../components/AxisLabels';
 import { Touchable } from '../../../components/Touchable';
-import type { DayRange } from '../../../stores/PatternsStore';
+import type { DayRange } from '../../../stores/PatternStatistics';
 import { TOUCH_TARGET, usePalette } from '../../../theme';
 import { formatDayRange } from '../../../utils/format';
 import { partsOf, type Strip, stripLabels } from '../calendar';
 import type { Heat } from '../useHeat';
 
-/** In the drawing's own units, a day's cell and the square inside it. */
-const CELL = 10;
-const SQUARE = 'h8.5v8.5h-8.5z';
-const DOT = 'm3.25 3.25h2v2h-2z';
-const DASH = 'm1 3.25h6.5v2h-6.5z';
+// Sizes are in viewBox units. Each day is one horizontal stroke, whose path data
+// is half as long as a filled rectangle's.
+const CELL_SIZE = 20;
+const SQUARE_SIZE = 17;
+const MARKER_THICKNESS = 4;
+const SQUARE_PATH = `h${SQUARE_SIZE}`;
+const DOT_PATH = 'm6.5 0h4';
+const DASH_PATH = 'm2 0h13';
 
 interface FrameProps {
   strip: Strip;
@@ -46,16 +49,17 @@ export function HeatStrip({
   onOpen,
 }: FrameProps & { heat: ReadonlyMap<number, Heat> }): ReactElement {
   const palette = usePalette();
-  const levels = palette.heat.map(() => '');
-  let marks = '';
+  const levelPaths = palette.heat.map(() => '');
+  let markerPath = '';
   for (let day = strip.first; day <= strip.last; day++) {
-    const place = day - strip.firstMonday;
-    const corner = `M${Math.floor(place / 7) * CELL} ${(place % 7) * CELL}`;
+    const index = day - strip.firstMonday;
+    const x = Math.floor(index / 7) * CELL_SIZE;
+    const y = (index % 7) * CELL_SIZE + CELL_SIZE / 2;
     const level = heat.get(day)?.level;
     if (typeof level === 'number') {
-      levels[level] += corner + SQUARE;
+      levelPaths[level] += `M${x} ${y}${SQUARE_PATH}`;
     } else {
-      marks += corner + (level === null ? DASH : DOT);
+      markerPath += `M${x} ${y}${level === null ? DASH_PATH : DOT_PATH}`;
     }
   }
   return (
@@ -66,14 +70,25 @@ export function HeatStrip({
           aria-hidden
           width="100%"
           height="100%"
-          viewBox={`0 0 ${strip.weeks * CELL} ${7 * CELL}`}
+          viewBox={`0 0 ${strip.weeks * CELL_SIZE} ${7 * CELL_SIZE}`}
           preserveAspectRatio="none"
           style={StyleSheet.absoluteFill}
         >
-          {levels.map((d, level) => (
-            <Path key={level} d={d} fill={palette.heat[level]} />
+          {levelPaths.map((d, level) => (
+            <Path
+              key={level}
+              d={d}
+              fill="none"
+              stroke={palette.heat[level]}
+              strokeWidth={SQUARE_SIZE}
+            />
           ))}
-          <Path d={marks} fill={palette.stage.unspecified} />
+          <Path
+            d={markerPath}
+            fill="none"
+            stroke={palette.stage.unspecified}
+            strokeWidth={MARKER_THICKNESS}
+          />
         </Svg>
         <Parts strip={strip} onOpen={onOpen} />
       </View>

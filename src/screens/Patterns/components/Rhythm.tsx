@@ -3,13 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { KeyFigure } from '../../../components/KeyFigure';
 import { MIN_REGULARITY_PAIRS } from '../../../sleep/regularity';
 import { MIN_SHIFT_NIGHTS } from '../../../sleep/week';
-import { usePatterns } from '../../../stores';
+import type { PatternStatistics } from '../../../stores/PatternStatistics';
 import { SPACE } from '../../../theme';
 import { formatSigned } from '../../../utils/format';
 import { Figure } from './Figure';
 
-export const Rhythm = observer(() => {
-  const { regularity, weekendShift } = usePatterns();
+interface Props {
+  statistics: PatternStatistics;
+}
+
+export const Rhythm = observer(({ statistics }: Props) => {
+  const { regularity, weekendShift } = statistics;
   return (
     <View style={styles.pair}>
       <Figure

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { Typography } from '../../../components/Typography';
-import { useHistory, usePatterns } from '../../../stores';
+import { useHistory } from '../../../stores';
+import type { PatternStatistics } from '../../../stores/PatternStatistics';
 import { formatCount, formatDay, formatMeasure } from '../../../utils/format';
 import { joinWords, MEASURE_NAMES } from '../../../utils/words';
 import { Figure } from './Figure';
@@ -9,10 +10,14 @@ import { TrendReader } from './TrendReader';
 const MIN_NIGHTS = 3;
 const CHANGES_NAMED = 3;
 
-export const Trend = observer(() => {
+interface Props {
+  statistics: PatternStatistics;
+}
+
+export const Trend = observer(({ statistics }: Props) => {
   const history = useHistory();
   const { measure, points, usualRange, meanWindowDays, trackerChanges } =
-    usePatterns();
+    statistics;
   const usually = `Usually ${usualRange.map((value) => formatMeasure(measure, value)).join(' to ')}`;
   const changes = trackerChanges
     .slice(-CHANGES_NAMED)
@@ -31,6 +36,7 @@ export const Trend = observer(() => {
       }
     >
       <TrendReader
+        statistics={statistics}
         summary={`Trend of ${MEASURE_NAMES[measure]} over ${formatCount(points.length, 'night')}. ${usually}`}
       />
       {changes.length > 0 && (

@@ -8,7 +8,8 @@ import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
 import { useOpenNight } from '../../../hooks/useOpenNight';
 import { useSize } from '../../../hooks/useSize';
-import { useClock, usePatterns } from '../../../stores';
+import { useClock } from '../../../stores';
+import type { PatternStatistics } from '../../../stores/PatternStatistics';
 import { CHART_TEXT_SCALE, SPACE, themed } from '../../../theme';
 import { nearestIndex } from '../../../utils/collections';
 import { formatMeasure, formatRoundDuration } from '../../../utils/format';
@@ -20,12 +21,17 @@ const HEIGHT = 160;
 const MARK = 10;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+interface Props {
+  statistics: PatternStatistics;
+  summary: string;
+}
+
 /** The trend with its axes, and the night that a finger last pointed at. */
-export const TrendReader = observer(({ summary }: { summary: string }) => {
+export const TrendReader = observer(({ statistics, summary }: Props) => {
   const styles = useStyles();
   const clock = useClock();
   const openNight = useOpenNight();
-  const { days, measure, points, sortedValues } = usePatterns();
+  const { days, measure, points, sortedValues } = statistics;
   const [size, onLayout] = useSize();
   const [pointedDay, setPointedDay] = useState(Infinity);
   const width = size?.width ?? 0;
@@ -71,7 +77,14 @@ export const TrendReader = observer(({ summary }: { summary: string }) => {
             onLayout={onLayout}
             style={styles.plot}
           >
-            {size && <TrendChart scale={scale} width={width} height={HEIGHT} />}
+            {size && (
+              <TrendChart
+                statistics={statistics}
+                scale={scale}
+                width={width}
+                height={HEIGHT}
+              />
+            )}
             {size && (
               <View
                 style={[

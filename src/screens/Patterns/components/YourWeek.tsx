@@ -4,7 +4,8 @@ import { Typography } from '../../../components/Typography';
 import { DAY_MIN } from '../../../sleep/time';
 import { WEEKDAYS } from '../../../sleep/types';
 import { meanClockTime, shorterArc } from '../../../sleep/week';
-import { useClock, usePatterns } from '../../../stores';
+import { useClock } from '../../../stores';
+import type { PatternStatistics } from '../../../stores/PatternStatistics';
 import { CHART_TEXT_SCALE, SPACE, themed } from '../../../theme';
 import { formatClock, formatMeasure } from '../../../utils/format';
 import { modulo } from '../../../utils/math';
@@ -17,10 +18,14 @@ import { Figure } from './Figure';
 
 const MIN_NIGHTS = 3;
 
-export const YourWeek = observer(() => {
+interface Props {
+  statistics: PatternStatistics;
+}
+
+export const YourWeek = observer(({ statistics }: Props) => {
   const styles = useStyles();
   const { uses24Hours } = useClock();
-  const { nights, measure, usualHours, weekdayMeans } = usePatterns();
+  const { nights, measure, usualHours, weekdayMeans } = statistics;
 
   // Bars are placed around the usual bedtime, so a day sleeper's fit as well.
   const usual = meanClockTime(
