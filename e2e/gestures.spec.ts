@@ -1,9 +1,9 @@
 import { lastNights, night } from '../__tests__/support/samples';
+import { readDrawing } from './support/readDrawing';
 import { expect, startWith, test } from './support/test';
 import {
   atRest,
   dragAndHold,
-  drawn,
   flick,
   inFocus,
   labels,
@@ -42,7 +42,7 @@ for (const layout of ['columns', 'rows']) {
       };
       let held;
       await app.fingers.pinch(centre, time, [60, 180], {
-        whileDown: async () => (held = await drawn(app)),
+        whileDown: async () => (held = await readDrawing(app)),
       });
       expect(mid(tick(held, '02:00'), time)).toBeCloseTo(centre[time], 0);
       expect(size(held.deep[0], time) / size(deep, time)).toBeCloseTo(3, 1);

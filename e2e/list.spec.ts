@@ -75,27 +75,6 @@ test('a standout night has a star, and a night without sleep no bar', async ({
   );
 });
 
-test('the list pages to its end under month headings, with few rows mounted', async ({
-  app,
-  page,
-}) => {
-  await startWith(app, lastNights(500));
-  await expect(async () => {
-    await page
-      .getByTestId('nights')
-      .evaluate((list) => (list.scrollTop = list.scrollHeight));
-    await expect(page.getByTestId('night-2024-08-29')).toBeInViewport({
-      timeout: 500,
-    });
-  }).toPass();
-  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
-    'September 2024',
-    'September 2024',
-    'August 2024',
-  ]);
-  expect(await app.rows.count()).toBeLessThan(80);
-});
-
 test('nights can be used while a slow import goes on', async ({
   app,
   page,

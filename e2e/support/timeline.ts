@@ -1,65 +1,8 @@
+import { readDrawing } from './readDrawing';
 import { expect } from './test';
 
 export const showing = (app, label) =>
   expect(app.timeline).toHaveAttribute('aria-label', label);
-
-/** What is drawn now, in page coordinates. */
-export function drawn(app) {
-  return app.timeline.evaluate((surface) => {
-    const frame = surface.getBoundingClientRect();
-    const layer = (name) =>
-      surface.querySelector(`[data-testid=layer-${name}]`);
-    const box = ({ x, y, width, height }) => ({
-      x,
-      y,
-      width,
-      height,
-      midX: x + width / 2,
-      midY: y + height / 2,
-    });
-    const bars = (name) =>
-      [
-        ...(layer(name)?.getAttribute('d') ?? '').matchAll(
-          /M(\S+) (\S+?)H(\S+?)V(\S+?)H/g,
-        ),
-      ].map(([, x, y, right, bottom]) =>
-        box({
-          x: frame.x + Number(x),
-          y: frame.y + Number(y),
-          width: right - x,
-          height: bottom - y,
-        }),
-      );
-    const placed = (element, label) => ({
-      label,
-      ...box(element.getBoundingClientRect()),
-    });
-    const inOrder = (a, b) => a.midX + a.midY - b.midX - b.midY;
-    const names = [
-      'deep',
-      'core',
-      'rem',
-      'awake',
-      'unspecified',
-      'inBed',
-      'clockChange',
-      'selected',
-    ];
-    return {
-      ...Object.fromEntries(names.map((name) => [name, bars(name)])),
-      overflow: layer('overflow').getAttribute('d'),
-      focus: placed(layer('focus')),
-      ticks: [...surface.querySelectorAll('input')]
-        .filter((input) => input.value)
-        .map((input) => placed(input, input.value))
-        .sort(inOrder),
-      dates: [...surface.querySelectorAll('svg ~ div')]
-        .filter((label) => label.style.opacity > 0.5)
-        .map((label) => placed(label, label.innerText.replace('\n', ' ')))
-        .sort(inOrder),
-    };
-  });
-}
 
 /** What is drawn once nothing moves. */
 export async function atRest(app) {
@@ -69,7 +12,7 @@ export async function atRest(app) {
         await new Promise(requestAnimationFrame);
       }
     });
-    const now = await drawn(app);
+    const now = await readDrawing(app);
     if (JSON.stringify(now) === before) {
       return now;
     }
@@ -103,7 +46,7 @@ export async function pinch(app, axis, spreads, times = 1) {
     await app.fingers.pinch(await app.centreOf(app.timeline), axis, spreads);
     await atRest(app);
   }
-  return drawn(app);
+  return readDrawing(app);
 }
 
 /** Drags slowly, and gives what was drawn just before the finger lifted. */
