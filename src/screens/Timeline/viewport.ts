@@ -79,7 +79,7 @@ export function zoomedBy(view: Viewport, factor: number): Viewport {
 }
 
 export function fittedTo(view: Viewport, from: number, to: number): Viewport {
-  const zoom = Math.ceil((to - from) * (1 + 2 * FIT_MARGIN));
+  const zoom = Math.round((to - from) * (1 + 2 * FIT_MARGIN));
   return zoomedAround(view, zoom, (from + to) / 2, 0.5);
 }
 

@@ -80,12 +80,14 @@ export const TimeLabels = memo(
     useAnimatedReaction(
       () =>
         servesView(ruler, plot, live.get()) ? null : rulerFor(plot, live.get()),
-      (wanted, before) => {
+      (nextRuler, previousRuler) => {
         if (
-          wanted &&
-          (wanted.step !== before?.step || wanted.first !== before.first)
+          nextRuler &&
+          (nextRuler.step !== previousRuler?.step ||
+            nextRuler.first !== previousRuler.first ||
+            nextRuler.last !== previousRuler.last)
         ) {
-          scheduleOnRN(setRuler, wanted);
+          scheduleOnRN(setRuler, nextRuler);
         }
       },
     );

@@ -1,0 +1,41 @@
+import {
+  rulerFor,
+  servesView,
+  ticksIn,
+} from '../../src/screens/Timeline/ticks';
+import { DEFAULT_VIEWPORT, PLOT } from '../support/timelinePlot';
+
+test.each([
+  [1440, 120],
+  [720, 60],
+  [60, 5],
+  [5, 1],
+])('a span of %d min has a tick every %d min', (zoom, expectedStep) => {
+  expect(ticksIn(PLOT, { zoom, offset: 0 }).step).toBe(expectedStep);
+});
+
+test('ticksIn excludes ticks outside the viewport', () => {
+  expect(ticksIn(PLOT, { zoom: 5, offset: 300.5 })).toEqual({
+    step: 1,
+    first: 301,
+    last: 305,
+  });
+});
+
+test('rulerFor adds overscan ticks, but none before 18:00', () => {
+  expect(rulerFor(PLOT, DEFAULT_VIEWPORT)).toEqual({
+    step: 60,
+    first: 0,
+    last: 21,
+  });
+});
+
+test.each([
+  ['a short scroll', { zoom: 60, offset: 310 }, true],
+  ['a scroll to its last tick', { zoom: 60, offset: 330 }, false],
+  ['a scroll to its first tick', { zoom: 60, offset: 270 }, false],
+  ['a zoom to another step', { zoom: 20, offset: 300 }, false],
+])('servesView after %s (%j) is %s', (_, viewport, expected) => {
+  const ruler = rulerFor(PLOT, { zoom: 60, offset: 300 });
+  expect(servesView(ruler, PLOT, viewport)).toBe(expected);
+});
