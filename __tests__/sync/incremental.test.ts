@@ -122,3 +122,11 @@ describe('triggers', () => {
     expect(phone.nights).toHaveLength(6);
   });
 });
+
+test('a sample rewritten without its timeZone takes the phone’s zone', async () => {
+  const [sample] = night(TODAY, 'core 23:00 06:00');
+  const phone = await Phone.imported([{ ...sample, timeZone: 'Asia/Tokyo' }]);
+  phone.source.save([sample]);
+  await phone.engine.sync();
+  expect(phone.nights[0].clock.zone).toBe('UTC');
+});
