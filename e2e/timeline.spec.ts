@@ -76,6 +76,20 @@ test('a night with no sleep in the saved view is fitted', async ({ app }) => {
   await showing(app, /5 h 30 from 09:45/);
 });
 
+test('the automatic fit does not dismiss the gesture hint', async ({ app }) => {
+  await startWith(app, night(TODAY, 'core 10:00 15:00'));
+  await app.openNight(app.rows.first());
+  await showing(app, /from 09:45/);
+  await expect(app.control('Got it')).toBeVisible();
+});
+
+test('a gesture dismisses the gesture hint', async ({ app }) => {
+  await startWith(app, lastNights(3));
+  await app.openNight(app.rows.first());
+  await flick(app, { x: -80 });
+  await expect(app.control('Got it')).toHaveCount(0);
+});
+
 test('a sync that adds or deletes nights does not move the view', async ({
   app,
 }) => {

@@ -1,4 +1,5 @@
 import {
+  computeRulerLayout,
   rulerFor,
   servesView,
   ticksIn,
@@ -38,4 +39,16 @@ test.each([
 ])('servesView after %s (%j) is %s', (_, viewport, expected) => {
   const ruler = rulerFor(PLOT, { zoom: 60, offset: 300 });
   expect(servesView(ruler, PLOT, viewport)).toBe(expected);
+});
+
+test('computeRulerLayout clips halfway between ticks, never through a label', () => {
+  // Ticks 4 to 15 are visible, at 100 pt to 760 pt. Tick 3 is hidden at 40 pt.
+  const viewport = { zoom: 720, offset: 190 };
+  const ruler = { step: 60, first: 0, last: 21 };
+  expect(computeRulerLayout(PLOT, viewport, ruler)).toEqual({
+    tickSpacing: 60,
+    clipStart: 70,
+    clipLength: 720,
+    contentOffset: -210,
+  });
 });

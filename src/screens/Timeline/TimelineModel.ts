@@ -25,6 +25,8 @@ const LOADED_AHEAD = 60;
 
 /** The settled state of one visit to the Timeline. Gestures live apart from it. */
 export class TimelineModel {
+  /** True once `start` has fitted the view, which is not a user interaction. */
+  wasAutoFitted = false;
   private picked: Segment | null = null;
   private readonly stores: Stores;
 
@@ -135,6 +137,7 @@ export class TimelineModel {
         const naps = contents.of(night.day)?.otherPeriods ?? [];
         if (!naps.some((nap) => nap.asleepMin > 0 && this.inView(night, nap))) {
           this.fitNight();
+          this.wasAutoFitted = true;
         }
       },
     );

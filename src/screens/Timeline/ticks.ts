@@ -1,5 +1,5 @@
 import { DAY_MIN } from '../../sleep/time';
-import type { Plot } from './geometry';
+import { type Plot, timePosition } from './geometry';
 import type { Viewport } from './viewport';
 
 const STEPS = [1, 2, 5, 10, 15, 30, 60, 120, 180, 360, 720];
@@ -13,16 +13,21 @@ export interface Ruler {
   last: number;
 }
 
-/** The ticks in view, at the finest step that leaves room for their labels. */
-export function ticksIn(plot: Plot, { zoom, offset }: Viewport): Ruler {
+function getVisibleTicks({ zoom, offset }: Viewport, step: number): Ruler {
   'worklet';
-  const least = (plot.tickRoom / plot.timeLength) * zoom;
-  const step = STEPS.find((minutes) => minutes >= least) ?? DAY_MIN;
   return {
     step,
     first: Math.ceil(offset / step),
     last: Math.floor((offset + zoom) / step),
   };
+}
+
+/** The ticks in view, at the finest step that leaves room for their labels. */
+export function ticksIn(plot: Plot, view: Viewport): Ruler {
+  'worklet';
+  const least = (plot.tickRoom / plot.timeLength) * view.zoom;
+  const step = STEPS.find((minutes) => minutes >= least) ?? DAY_MIN;
+  return getVisibleTicks(view, step);
 }
 
 export function rulerFor(plot: Plot, view: Viewport): Ruler {
@@ -45,4 +50,31 @@ export function servesView(ruler: Ruler, plot: Plot, view: Viewport): boolean {
     wanted.last - ruler.last <
       (wanted.last * wanted.step === DAY_MIN ? 1 : SPARE)
   );
+}
+
+/** In points along the time axis. */
+interface RulerLayout {
+  tickSpacing: number;
+  /** The visible ticks, plus half of `tickSpacing` at each end. */
+  clipStart: number;
+  clipLength: number;
+  /** The position of tick `ruler.first`, relative to `clipStart`. */
+  contentOffset: number;
+}
+
+export function computeRulerLayout(
+  plot: Plot,
+  view: Viewport,
+  ruler: Ruler,
+): RulerLayout {
+  'worklet';
+  const { step } = ruler;
+  const { first, last } = getVisibleTicks(view, step);
+  const tickSpacing = (step / view.zoom) * plot.timeLength;
+  return {
+    tickSpacing,
+    clipStart: timePosition(plot, view, first * step) - tickSpacing / 2,
+    clipLength: (last - first + 1) * tickSpacing,
+    contentOffset: (ruler.first - first + 0.5) * tickSpacing,
+  };
 }

@@ -21,8 +21,18 @@ export function GestureHint({
   useEffect(() => {
     update({ gesturesExplained: true });
     return reaction(
-      () => [model.view, model.selected, values.timelineLayout],
-      () => setShown(false),
+      () => ({
+        view: model.view,
+        selected: model.selected,
+        layout: values.timelineLayout,
+        wasAutoFitted: model.wasAutoFitted,
+      }),
+      (current, previous) => {
+        const isAutoFit = current.wasAutoFitted && !previous.wasAutoFitted;
+        if (!isAutoFit) {
+          setShown(false);
+        }
+      },
     );
   }, [model, update, values]);
 

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated, {
   type SharedValue,
   useAnimatedReaction,
@@ -9,9 +9,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Typography } from '../../../components/Typography';
 import { CHART_TEXT_SCALE } from '../../../theme';
 import { range } from '../../../utils/collections';
-import { type Plot, timePosition } from '../geometry';
+import type { Plot } from '../geometry';
 import { axisLabel } from '../labels';
-import { type Ruler, rulerFor, servesView } from '../ticks';
+import { computeRulerLayout, type Ruler, rulerFor, servesView } from '../ticks';
 import type { Viewport } from '../viewport';
 
 const WIDTH = 64;
@@ -23,35 +23,54 @@ interface Props {
   uses24Hours: boolean;
 }
 
-/** One view that the UI thread slides and stretches, with labels spaced along it. */
-function Labels({
+function createAxisStyle(
+  isHorizontal: boolean,
+  start: number,
+  length: number,
+): ViewStyle {
+  'worklet';
+  return isHorizontal
+    ? { width: length, transform: [{ translateX: start }] }
+    : { height: length, transform: [{ translateY: start }] };
+}
+
+/**
+ * Positions the labels of `ruler` on the UI thread. The clip view ends halfway
+ * between two ticks, because a partly clipped "20:00" would read as "0:00".
+ */
+function RulerLabels({
   plot,
   live,
   uses24Hours,
   ruler,
 }: Props & { ruler: Ruler }): ReactElement {
-  const { rows, timeStart, timeLength } = plot;
+  const { rows, laneStart } = plot;
   const { step, first, last } = ruler;
-  // A label that is centred on the first minute in view still shows whole.
-  const clipAt = timeStart - (rows ? WIDTH : HEIGHT) / 2;
-  const place = useAnimatedStyle(() => {
-    const view = live.get();
-    const start = timePosition(plot, view, first * step) - clipAt;
-    const length = (step / view.zoom) * timeLength;
-    return rows
-      ? { width: length, transform: [{ translateX: start }] }
-      : { height: length, transform: [{ translateY: start }] };
+  const clipStyle = useAnimatedStyle(() => {
+    const { clipStart, clipLength } = computeRulerLayout(
+      plot,
+      live.get(),
+      ruler,
+    );
+    return createAxisStyle(rows, clipStart, clipLength);
+  });
+  const contentStyle = useAnimatedStyle(() => {
+    const { contentOffset, tickSpacing } = computeRulerLayout(
+      plot,
+      live.get(),
+      ruler,
+    );
+    return createAxisStyle(rows, contentOffset, tickSpacing);
   });
   return (
-    <View
+    <Animated.View
       style={[
-        styles.window,
-        rows
-          ? { left: clipAt, height: plot.laneStart }
-          : { top: clipAt, width: plot.laneStart },
+        styles.clip,
+        rows ? { height: laneStart } : { width: laneStart },
+        clipStyle,
       ]}
     >
-      <Animated.View style={place}>
+      <Animated.View style={contentStyle}>
         {range(0, last - first).map((index) => (
           <Typography
             key={index}
@@ -68,7 +87,7 @@ function Labels({
           </Typography>
         ))}
       </Animated.View>
-    </View>
+    </Animated.View>
   );
 }
 
@@ -91,22 +110,19 @@ export const TimeLabels = memo(
         }
       },
     );
-    // A new key gives new labels their place in the frame in which they appear.
+    // Remounting applies the new text and its position in the same frame.
     return (
-      <Labels key={`${ruler.step} ${ruler.first}`} ruler={ruler} {...props} />
+      <RulerLabels
+        key={`${ruler.step} ${ruler.first}`}
+        ruler={ruler}
+        {...props}
+      />
     );
   },
 );
 
 const styles = StyleSheet.create({
-  window: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    overflow: 'hidden',
-  },
+  clip: { position: 'absolute', overflow: 'hidden' },
   beside: {
     position: 'absolute',
     right: 5,
