@@ -73,3 +73,11 @@ test('with one night, each figure says what it lacks', async ({ app }) => {
   await app.press('Patterns');
   await expect(text(app, 'Not enough nights')).toHaveCount(4);
 });
+
+test('the trend of a short range labels its Mondays', async ({ app, page }) => {
+  await startWith(app, lastNights(30));
+  await app.press('Patterns');
+  await expect(page.getByRole('main')).toContainText(
+    ['15 Dec', '22 Dec', '29 Dec', '5 Jan'].join(''),
+  );
+});

@@ -7,11 +7,12 @@ import { quantile } from '../../utils/math';
 
 /** Up to this many weeks, each day is big enough to tap. */
 export const GRID_WEEKS = 9;
-const HALF_YEAR_WEEKS = 28;
+export const HALF_YEAR_WEEKS = 28;
 const YEAR_WEEKS = 54;
 /** A strip is tapped in parts, each at least a finger wide. */
 const PARTS = 4;
 const LEVELS = 5;
+const MAX_WEEK_LABELS = 5;
 /** A label that began any later would run off the strip. */
 const LAST_LABEL_SHARE = 0.92;
 
@@ -93,6 +94,23 @@ export function dateLabels(
     .map((month) => ({
       share: shareOf(firstDayOf(month)),
       text: formatDay(firstDayOf(month), month % 12 === 0 ? 'YYYY' : 'MMM'),
+    }));
+}
+
+/** One label per Monday in `days`, or per second Monday if they would overlap. */
+export function createWeekLabels(
+  days: DayRange,
+  getAxisFraction: (day: number) => number,
+): AxisLabel[] {
+  const mondays = range(days.first, days.last).filter(
+    (day) => weekdayOf(day) === 1,
+  );
+  const step = Math.ceil(mondays.length / MAX_WEEK_LABELS);
+  return mondays
+    .filter((_, index) => index % step === 0)
+    .map((day) => ({
+      share: getAxisFraction(day),
+      text: formatDay(day, 'D MMM'),
     }));
 }
 

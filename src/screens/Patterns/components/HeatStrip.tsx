@@ -6,8 +6,9 @@ import { Touchable } from '../../../components/Touchable';
 import type { DayRange } from '../../../stores/PatternStatistics';
 import { TOUCH_TARGET, usePalette } from '../../../theme';
 import { formatDayRange } from '../../../utils/format';
-import { partsOf, type Strip, stripLabels } from '../calendar';
+import { HALF_YEAR_WEEKS, partsOf, type Strip, stripLabels } from '../calendar';
 import type { Heat } from '../useHeat';
+import { WEEKDAY_LABEL_WIDTH, WeekdayLabels } from './WeekdayLabels';
 
 // Sizes are in viewBox units. Each day is one horizontal stroke, whose path data
 // is half as long as a filled rectangle's.
@@ -62,8 +63,9 @@ export function HeatStrip({
       markerPath += `M${x} ${y}${level === null ? DASH_PATH : DOT_PATH}`;
     }
   }
+  const hasWeekdayLabels = strip.weeks <= HALF_YEAR_WEEKS;
   return (
-    <View>
+    <View style={hasWeekdayLabels && styles.indented}>
       <Months strip={strip} />
       <View style={[styles.weeks, { aspectRatio: strip.weeks / 7 }]}>
         <Svg
@@ -90,6 +92,7 @@ export function HeatStrip({
             strokeWidth={MARKER_THICKNESS}
           />
         </Svg>
+        {hasWeekdayLabels && <WeekdayLabels />}
         <Parts strip={strip} onOpen={onOpen} />
       </View>
     </View>
@@ -97,5 +100,6 @@ export function HeatStrip({
 }
 
 const styles = StyleSheet.create({
+  indented: { marginLeft: WEEKDAY_LABEL_WIDTH },
   weeks: { flexDirection: 'row', width: '100%', minHeight: TOUCH_TARGET },
 });

@@ -49,5 +49,5 @@ export const Rhythm = observer(({ statistics }: Props) => {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  half: { flexGrow: 1, flexBasis: 160 },
+  half: { flexGrow: 1, flexBasis: 280 },
 });

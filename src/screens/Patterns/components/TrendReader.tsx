@@ -13,7 +13,7 @@ import type { PatternStatistics } from '../../../stores/PatternStatistics';
 import { CHART_TEXT_SCALE, SPACE, themed } from '../../../theme';
 import { nearestIndex } from '../../../utils/collections';
 import { formatMeasure, formatRoundDuration } from '../../../utils/format';
-import { dateLabels } from '../calendar';
+import { createWeekLabels, dateLabels, GRID_WEEKS, weeksIn } from '../calendar';
 import { trendScale } from '../trendShape';
 import { TrendChart } from './TrendChart';
 
@@ -40,6 +40,12 @@ export const TrendReader = observer(({ statistics, summary }: Props) => {
     () => trendScale(days, sortedValues, isCount, width, HEIGHT),
     [days, sortedValues, isCount, width],
   );
+
+  const getAxisFraction = (day: number): number => scale.x(day) / width;
+  const axisLabels =
+    weeksIn(days) <= GRID_WEEKS
+      ? createWeekLabels(days, getAxisFraction)
+      : dateLabels(days, 6, getAxisFraction);
 
   const index = nearestIndex(points, ({ day }) => day - pointedDay);
   const point = points[index];
@@ -106,11 +112,7 @@ export const TrendReader = observer(({ statistics, summary }: Props) => {
             {isCount ? tick : formatRoundDuration(tick)}
           </Typography>
         ))}
-        <AxisLabels
-          labels={
-            size ? dateLabels(days, 6, (day) => scale.x(day) / width) : []
-          }
-        />
+        <AxisLabels labels={size ? axisLabels : []} />
       </View>
       <Touchable
         accessibilityHint="Opens this night"

@@ -55,7 +55,10 @@ export const YourWeek = observer(({ statistics }: Props) => {
       title="Your week"
       aside={MEASURE_NAMES[measure]}
       meaning="Your mean bedtime and wake time, by the morning on which the night ends."
-      lacking={nights.length < MIN_NIGHTS && `This needs ${MIN_NIGHTS}.`}
+      lacking={
+        nights.length < MIN_NIGHTS &&
+        `This needs ${MIN_NIGHTS} in the chosen range.`
+      }
     >
       {rows.map(({ weekday, start, length, times, mean }) => (
         <View
