@@ -93,7 +93,7 @@ test('nights can be used while a slow import goes on', async ({
 
 for (const [behaviour, message] of [
   ['failing', 'Health could not be read.'],
-  ['denied', 'Nightlanes may not read your sleep.'],
+  ['denied', 'Nightlanes is not allowed to read your sleep.'],
 ]) {
   test(`a store that is ${behaviour} leaves the cached nights usable`, async ({
     app,
@@ -112,6 +112,16 @@ for (const [behaviour, message] of [
     await expect(page.getByRole('alert')).toHaveCount(0);
   });
 }
+
+test('a sync error is shown even when no nights match the filter', async ({
+  app,
+  page,
+}) => {
+  await startWith(app, lastNights(1));
+  await app.press('Saturday');
+  await app.setStore('failing');
+  await expect(page.getByRole('alert')).toHaveText('Health could not be read.');
+});
 
 test('hidden history is named, and arrives once it is shared', async ({
   app,

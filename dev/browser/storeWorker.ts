@@ -30,7 +30,10 @@ const STEPS_KEY = 'fake-store';
 const SLOW_MS = 1500;
 const FAILURES: Partial<Record<Behaviour, SourceError>> = {
   failing: new SourceError('failed', 'Health could not be read.'),
-  denied: new SourceError('denied', 'Nightlanes may not read your sleep.'),
+  denied: new SourceError(
+    'denied',
+    'Nightlanes is not allowed to read your sleep.',
+  ),
 };
 
 const source = new FakeSleepSource();

@@ -4,6 +4,7 @@ import { WEEKDAYS } from '../sleep/types';
 import { useHistory, usePreferences } from '../stores';
 import { ActionButton } from './ActionButton';
 import { Message } from './Message';
+import { Notices } from './Notices';
 
 /** Says why a history that has samples shows no nights. */
 export const NoNights = observer(() => {
@@ -15,6 +16,7 @@ export const NoNights = observer(() => {
         label="Show every day"
         onPress={() => update({ weekdays: [...WEEKDAYS] })}
       />
+      <Notices />
     </Message>
   ) : (
     <Message
@@ -25,6 +27,7 @@ export const NoNights = observer(() => {
         label="Choose sources"
         onPress={() => navigation.navigate('Settings')}
       />
+      <Notices />
     </Message>
   );
 });

@@ -102,7 +102,10 @@ export class HealthConnectSource implements SleepSource {
     const permissions = await this.bridge.getGrantedPermissions();
     const names = permissions.map((permission) => permission.recordType);
     if (!names.includes(SLEEP)) {
-      throw new SourceError('denied', 'Nightlanes may not read your sleep.');
+      throw new SourceError(
+        'denied',
+        'Nightlanes is not allowed to read your sleep.',
+      );
     }
     return names;
   }

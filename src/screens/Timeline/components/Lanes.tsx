@@ -52,7 +52,7 @@ export const Lanes = memo(
     const layers: [Layer, PathProps][] = [
       ['focus', { fill: palette.paper, stroke: palette.highlight }],
       ['grid', { stroke: palette.outline }],
-      ['inBed', { fill: palette.quietText, fillOpacity: 0.12 }],
+      ['inBed', { fill: palette.quietText, fillOpacity: 0.17 }],
       ...stages.map((stage): [Layer, PathProps] => [
         stage,
         { fill: palette.stage[stage] },
