@@ -95,7 +95,6 @@ export function trimOverlaps(
       now = until;
       strongest = {
         sample: arriving,
-
         weakness,
         next: strongest,
       };
