@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Easing } from 'react-native';
 import { sameItems } from '../../utils/collections';
 
@@ -15,34 +15,41 @@ export function useTween(
   resetKey: number,
   shouldAnimate: () => boolean,
 ): readonly number[] {
-  const [tween, setTween] = useState({ resetKey, from: target, to: target });
-  const [values, setValues] = useState(target);
+  const [tween, setTween] = useState({
+    resetKey,
+    from: target,
+    to: target,
+    values: target,
+  });
+  const { from, to, values } = tween;
 
-  if (resetKey !== tween.resetKey || !sameItems(target, tween.to)) {
+  if (resetKey !== tween.resetKey || !sameItems(target, to)) {
     const isAnimated = resetKey === tween.resetKey && shouldAnimate();
-    const from = isAnimated ? values : target;
-    setTween({ resetKey, from, to: target });
-    setValues(from);
+    const startValues = isAnimated ? values : target;
+    setTween({ resetKey, from: startValues, to: target, values: startValues });
   }
 
-  useLayoutEffect(() => {
-    const { from, to } = tween;
+  useEffect(() => {
     if (from === to) {
       return;
     }
     let startTime: number | undefined;
     let frameId = requestAnimationFrame(function updateValues(time) {
       startTime ??= time;
-      if (time - startTime >= DURATION_MS) {
-        setValues(to);
-        return;
+      const progress = easeOut(Math.min((time - startTime) / DURATION_MS, 1));
+      const nextValues = to.map(
+        (end, i) => from[i] * (1 - progress) + end * progress,
+      );
+      // A frame can run after `to` has changed and before this effect's cleanup.
+      setTween((current) =>
+        current.to === to ? { ...current, values: nextValues } : current,
+      );
+      if (progress < 1) {
+        frameId = requestAnimationFrame(updateValues);
       }
-      const progress = easeOut((time - startTime) / DURATION_MS);
-      setValues(to.map((end, i) => from[i] + (end - from[i]) * progress));
-      frameId = requestAnimationFrame(updateValues);
     });
     return () => cancelAnimationFrame(frameId);
-  }, [tween]);
+  }, [from, to]);
 
   return values;
 }

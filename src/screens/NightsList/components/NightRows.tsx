@@ -1,6 +1,6 @@
-import { observable, runInAction } from 'mobx';
+import { observable, reaction, runInAction } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import {
   useSafeAreaFrame,
@@ -22,7 +22,7 @@ const ROUNDING_TOLERANCE = 1;
 
 export const NightRows = observer(() => {
   const { sorted } = useHistory();
-  const { sortBy } = usePreferences().values;
+  const { values } = usePreferences();
   const { refresh } = useSync();
   const palette = usePalette();
   const screenHeight = useSafeAreaFrame().height;
@@ -37,8 +37,8 @@ export const NightRows = observer(() => {
   const [noticesSize, onNoticesLayout] = useSize();
 
   const items = useMemo(
-    () => listItems(sorted, itemLimit, sortBy === 'date', rowHeight),
-    [sorted, itemLimit, sortBy, rowHeight],
+    () => listItems(sorted, itemLimit, values.sortBy === 'date', rowHeight),
+    [sorted, itemLimit, values.sortBy, rowHeight],
   );
 
   // All rows share the height of the tallest, which depends on the font scale.
@@ -57,11 +57,19 @@ export const NightRows = observer(() => {
     }
   };
 
-  // A new `sortBy` starts at its first row.
-  useLayoutEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-    runInAction(() => firstVisibleIndex.set(0));
-  }, [sortBy, firstVisibleIndex]);
+  // A new `sortBy` starts at its first row. A layout effect would also run each
+  // time `freezeOnBlur` reveals this screen, and lose the scroll position.
+  useEffect(
+    () =>
+      reaction(
+        () => values.sortBy,
+        () => {
+          scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+          firstVisibleIndex.set(0);
+        },
+      ),
+    [values, firstVisibleIndex],
+  );
 
   return (
     <>
