@@ -73,7 +73,7 @@ export function timeShare(plot: Plot, position: number): number {
 /** The focus stays mid-screen, except near either end of the history. */
 export function layOutLanes(
   plot: Plot,
-  view: Viewport,
+  view: Pick<Viewport, 'slot' | 'lanes'>,
   slots: SlotRange,
 ): LaneLayout {
   'worklet';

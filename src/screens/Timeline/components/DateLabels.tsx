@@ -67,8 +67,15 @@ interface Props {
 
 export const DateLabels = observer(({ model, plot, live, scene }: Props) => {
   const { rows, laneStart, laneLength, timeStart } = plot;
+  // Derived separately, so that a change of `zoom` or `offset` updates no label.
+  const liveSlot = useDerivedValue(() => live.get().slot);
+  const liveLaneCount = useDerivedValue(() => live.get().lanes);
   const layout = useDerivedValue(() =>
-    layOutLanes(plot, live.get(), scene.get().slots),
+    layOutLanes(
+      plot,
+      { slot: liveSlot.get(), lanes: liveLaneCount.get() },
+      scene.get().slots,
+    ),
   );
   const slide = useAnimatedStyle(() => {
     const shift = layout.get().origin - laneStart;
