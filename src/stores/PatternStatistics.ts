@@ -1,6 +1,6 @@
-import { computed, makeAutoObservable } from 'mobx';
+import { makeAutoObservable } from 'mobx';
 import { nightsBetween } from '../sleep/baselines';
-import type { Measure } from '../sleep/measures';
+import { type Measure, measured } from '../sleep/measures';
 import { regularityIndex } from '../sleep/regularity';
 import {
   type TrackerChange,
@@ -28,10 +28,10 @@ export interface DayRange {
   last: number;
 }
 
-/** Statistics for one `measure` over the last `dayCount` days. Reads no samples. */
+/** Statistics for one `measure` over `days`. Reads no samples. */
 export class PatternStatistics {
   readonly measure: Measure;
-  private readonly dayCount: number;
+  readonly days: DayRange;
   private readonly history: HistoryStore;
   private readonly preferences: PreferencesStore;
 
@@ -39,25 +39,17 @@ export class PatternStatistics {
     history: HistoryStore,
     preferences: PreferencesStore,
     measure: Measure,
-    dayCount: number,
+    days: DayRange,
   ) {
     this.history = history;
     this.preferences = preferences;
     this.measure = measure;
-    this.dayCount = dayCount;
+    this.days = days;
     makeAutoObservable<this, 'history' | 'preferences'>(this, {
-      days: computed.struct,
+      days: false,
       history: false,
       preferences: false,
     });
-  }
-
-  /** Counted back from the newest night, and no further than the oldest. */
-  get days(): DayRange {
-    const { nights } = this.history;
-    const last = nights[0]?.day ?? 0;
-    const oldest = nights[nights.length - 1]?.day ?? 0;
-    return { first: Math.max(oldest, last - this.dayCount + 1), last };
   }
 
   get nights(): Night[] {
@@ -86,7 +78,9 @@ export class PatternStatistics {
   }
 
   get sortedValues(): Float64Array {
-    return ascending(this.points.map((point) => point.value));
+    return ascending(
+      measured(this.nights, this.measure, this.preferences.shownStages),
+    );
   }
 
   /** The 10th and the 90th percentile. */

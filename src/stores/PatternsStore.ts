@@ -1,6 +1,6 @@
-import { makeAutoObservable } from 'mobx';
+import { computed, makeAutoObservable } from 'mobx';
 import type { HistoryStore } from './HistoryStore';
-import { PatternStatistics } from './PatternStatistics';
+import { type DayRange, PatternStatistics } from './PatternStatistics';
 import type { PreferencesStore } from './PreferencesStore';
 
 export const PATTERN_MEASURES = [
@@ -35,9 +35,17 @@ export class PatternsStore {
     this.preferences = preferences;
     makeAutoObservable<this, 'history' | 'preferences'>(
       this,
-      { history: false, preferences: false },
+      { days: computed.struct, history: false, preferences: false },
       { autoBind: true },
     );
+  }
+
+  /** Counted back from the newest night, and no further than the oldest. */
+  get days(): DayRange {
+    const { nights } = this.history;
+    const last = nights[0]?.day ?? 0;
+    const oldest = nights[nights.length - 1]?.day ?? 0;
+    return { first: Math.max(oldest, last - RANGE_DAYS[this.range] + 1), last };
   }
 
   /** A new instance per selection, so that React can defer rendering it. */
@@ -46,7 +54,7 @@ export class PatternsStore {
       this.history,
       this.preferences,
       this.measure,
-      RANGE_DAYS[this.range],
+      this.days,
     );
   }
 

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { Deferred } from '../../../components/Deferred';
 import { usePatterns } from '../../../stores';
-import { Calendar } from './Calendar';
+import { CalendarHeatmap } from './CalendarHeatmap';
 import { Rhythm } from './Rhythm';
 import { Trend } from './Trend';
 import { YourWeek } from './YourWeek';
@@ -10,7 +10,7 @@ export const FigureList = observer(() => {
   const { statistics } = usePatterns();
   return (
     <>
-      <Calendar statistics={statistics} />
+      <CalendarHeatmap statistics={statistics} />
       <Deferred>
         <Trend statistics={statistics} />
         <YourWeek statistics={statistics} />

@@ -24,7 +24,7 @@ interface Props {
   statistics: PatternStatistics;
 }
 
-export const Calendar = observer(({ statistics }: Props) => {
+export const CalendarHeatmap = observer(({ statistics }: Props) => {
   const palette = usePalette();
   const { nights } = useHistory();
   const { days, measure, sortedValues } = statistics;
