@@ -10,7 +10,7 @@ const BITS = 6;
 const BLANK = 1 << BITS;
 const CHARS_PER_ID = 6;
 /** An id sets two bits in each of this many characters. */
-const PROBES = 3;
+const PROBES = 5;
 /** Both stores use UUIDs, whose tails are random enough to tell apart. */
 const HASHED_CHARS = 9;
 const CHARS_PER_CALL = 8192;
