@@ -49,3 +49,19 @@ test('the scroll position survives a visit to the Timeline', async ({
   await app.press('Back');
   await expect(page.getByTestId(OLDEST_ROW_ID)).toBeInViewport();
 });
+
+test('the scroll position survives opening a night during a scroll', async ({
+  app,
+  page,
+}) => {
+  const oldestRow = page.getByTestId(OLDEST_ROW_ID);
+  await oldestRow.evaluate((row) => {
+    const list = row.closest('[data-testid=nights]');
+    list.addEventListener('scroll', () => row.click(), { once: true });
+    list.scrollTop -= 10;
+  });
+  // react-native-web emits a final scroll event 100 ms after the last real one.
+  await page.waitForTimeout(300);
+  await app.press('Back');
+  await expect(oldestRow).toBeInViewport();
+});

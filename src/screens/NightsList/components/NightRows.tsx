@@ -1,7 +1,13 @@
 import { observable, reaction, runInAction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type NativeScrollEvent,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -48,8 +54,15 @@ export const NightRows = observer(() => {
     );
   }, []);
 
-  const handleScroll = (scrollOffset: number): void => {
-    const y = scrollOffset - (noticesSize?.height ?? 0);
+  const handleScroll = ({
+    contentOffset,
+    layoutMeasurement,
+  }: NativeScrollEvent): void => {
+    // A list covered by another screen can report a height and an offset of 0.
+    if (layoutMeasurement.height === 0) {
+      return;
+    }
+    const y = contentOffset.y - (noticesSize?.height ?? 0);
     const index = firstIndex(items, (item) => item.offset + item.length > y);
     runInAction(() => firstVisibleIndex.set(index));
     if (index > itemLimit - PAGE_SIZE / 2) {
@@ -78,7 +91,7 @@ export const NightRows = observer(() => {
         ref={scrollViewRef}
         testID="nights"
         scrollEventThrottle={1}
-        onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.y)}
+        onScroll={(event) => handleScroll(event.nativeEvent)}
         refreshControl={
           <RefreshControl
             refreshing={refreshing}
