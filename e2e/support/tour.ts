@@ -7,6 +7,10 @@ export async function tour(app, visit) {
     await app.page.evaluate(() =>
       Promise.all(document.getAnimations().map(({ finished }) => finished)),
     );
+    // react-native-web sets a modal's role in the render after its animation ends.
+    await expect(
+      app.page.locator('[aria-modal]:not([role=dialog])'),
+    ).toHaveCount(0);
     await visit(name);
   };
   await expect(app.control('Allow access')).toBeVisible();
