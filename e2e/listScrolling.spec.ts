@@ -4,9 +4,8 @@ import { expect, startWith, test } from './support/test';
 const NEWEST_ROW_ID = 'night-2026-01-10';
 const OLDEST_ROW_ID = 'night-2024-08-29';
 
-// Every test starts at the last of 500 rows, which takes several pages to reach.
-test.beforeEach(async ({ app, page }) => {
-  await startWith(app, lastNights(500));
+/** The last of the 500 rows takes several pages to reach. */
+async function scrollToOldestRow(page) {
   await expect(async () => {
     await page
       .getByTestId('nights')
@@ -15,6 +14,11 @@ test.beforeEach(async ({ app, page }) => {
       timeout: 500,
     });
   }).toPass();
+}
+
+test.beforeEach(async ({ app, page }) => {
+  await startWith(app, lastNights(500));
+  await scrollToOldestRow(page);
 });
 
 test('the number of mounted rows is bounded', async ({ app }) => {
@@ -30,6 +34,16 @@ test('the headings name the months in the viewport', async ({ page }) => {
 
 test('a new sort scrolls to its first row', async ({ app, page }) => {
   await app.press(/^Sort/, 'Visible total');
+  await expect(page.getByTestId(NEWEST_ROW_ID)).toBeInViewport();
+});
+
+test('a sort reset from Settings shows its first row', async ({
+  app,
+  page,
+}) => {
+  await app.press(/^Sort/, 'Visible total');
+  await scrollToOldestRow(page);
+  await app.press('Settings', 'Reset filters', 'Back');
   await expect(page.getByTestId(NEWEST_ROW_ID)).toBeInViewport();
 });
 

@@ -6,7 +6,7 @@ import { NoNights } from '../../components/NoNights';
 import { Page } from '../../components/Page';
 import { SyncFooter } from '../../components/SyncFooter';
 import { Typography } from '../../components/Typography';
-import { useHistory } from '../../stores';
+import { useHistory, usePreferences } from '../../stores';
 import { SPACE } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
 import { NightRows } from './components/NightRows';
@@ -14,6 +14,7 @@ import { NightRows } from './components/NightRows';
 export const NightsListScreen = observer(
   ({ navigation }: ScreenProps<'NightsList'>) => {
     const { matching } = useHistory();
+    const { sortBy } = usePreferences().values;
     return (
       <Page>
         <View style={styles.header}>
@@ -37,7 +38,8 @@ export const NightsListScreen = observer(
           />
         </View>
         <Filters />
-        {matching.length > 0 ? <NightRows /> : <NoNights />}
+        {/* A new `sortBy` resets the scroll offset and the paging. */}
+        {matching.length > 0 ? <NightRows key={sortBy} /> : <NoNights />}
         <SyncFooter />
       </Page>
     );

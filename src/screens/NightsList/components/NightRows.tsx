@@ -1,6 +1,6 @@
-import { observable, reaction, runInAction } from 'mobx';
+import { observable, runInAction } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import {
   type NativeScrollEvent,
   RefreshControl,
@@ -28,13 +28,12 @@ const ROUNDING_TOLERANCE = 1;
 
 export const NightRows = observer(() => {
   const { sorted } = useHistory();
-  const { values } = usePreferences();
+  const { sortBy } = usePreferences().values;
   const { refresh } = useSync();
   const palette = usePalette();
   const screenHeight = useSafeAreaFrame().height;
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
 
-  const scrollViewRef = useRef<ScrollView>(null);
   // An observable, so that scrolling re-renders only the children that read it.
   const [firstVisibleIndex] = useState(() => observable.box(0));
   const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
@@ -43,8 +42,8 @@ export const NightRows = observer(() => {
   const [noticesSize, onNoticesLayout] = useSize();
 
   const items = useMemo(
-    () => listItems(sorted, itemLimit, values.sortBy === 'date', rowHeight),
-    [sorted, itemLimit, values.sortBy, rowHeight],
+    () => listItems(sorted, itemLimit, sortBy === 'date', rowHeight),
+    [sorted, itemLimit, sortBy, rowHeight],
   );
 
   // All rows share the height of the tallest, which depends on the font scale.
@@ -70,25 +69,10 @@ export const NightRows = observer(() => {
     }
   };
 
-  // A new `sortBy` starts at its first row. A layout effect would also run each
-  // time `freezeOnBlur` reveals this screen, and lose the scroll position.
-  useEffect(
-    () =>
-      reaction(
-        () => values.sortBy,
-        () => {
-          scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-          firstVisibleIndex.set(0);
-        },
-      ),
-    [values, firstVisibleIndex],
-  );
-
   return (
     <>
       <ListBar firstVisibleIndex={firstVisibleIndex} />
       <ScrollView
-        ref={scrollViewRef}
         testID="nights"
         scrollEventThrottle={1}
         onScroll={(event) => handleScroll(event.nativeEvent)}

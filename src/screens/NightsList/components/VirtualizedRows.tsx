@@ -22,7 +22,7 @@ interface Props {
 
 /**
  * Mounts only the `items` around `firstVisibleIndex`. Unlike FlatList, it updates
- * the visible rows before the overscan rows when a filter or the sort changes.
+ * the visible rows before the overscan rows when a filter changes.
  * Rows are keyed by index, so such a change updates them without remounting.
  */
 export const VirtualizedRows = observer(
