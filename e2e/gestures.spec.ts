@@ -76,6 +76,23 @@ for (const layout of ['columns', 'rows']) {
       await expect(page.getByTestId('segment')).toHaveCount(0);
     });
 
+    test('every lane has its date before a pinch from 1 lane to 12 ends', async ({
+      app,
+    }) => {
+      await pinch(app, lane, [40, 260], 2);
+      let held;
+      await app.fingers.pinch(
+        await app.centreOf(app.timeline),
+        lane,
+        [300, 20],
+        {
+          whileDown: async () => (held = await readDrawing(app)),
+        },
+      );
+      expect(held.dates).toHaveLength(12);
+      expect(labels(held.dates)).toEqual(labels((await atRest(app)).dates));
+    });
+
     test('a drag along time carries lanes and labels, and stops at 18:00', async ({
       app,
     }) => {

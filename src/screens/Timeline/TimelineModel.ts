@@ -1,4 +1,5 @@
 import { computed, makeAutoObservable, observable, when } from 'mobx';
+import { MAX_LANES } from '../../services/storage/settingsFormat';
 import { monthOf } from '../../sleep/time';
 import type { Night, Segment, Span } from '../../sleep/types';
 import type { AppStores } from '../../stores/AppStores';
@@ -81,10 +82,13 @@ export class TimelineModel {
       .map(({ night }) => night.day);
   }
 
-  /** The lanes that can come into view before the centre moves again. */
+  /**
+   * The lanes that can become visible before `centre` changes. It assumes
+   * `MAX_LANES`, because `view.lanes` does not change until a pinch ends.
+   */
   get labelled(): { slot: number; night: Night }[] {
     const { first, last } = this.slots;
-    const half = Math.ceil(this.view.lanes / 2);
+    const half = MAX_LANES / 2;
     // Near an end of the history, the lanes in view all lie to one side.
     const middle = clamp(this.centre, first + half, last - half);
     return this.lanesWithin(half + STRIDE / 2 + 1, middle);
