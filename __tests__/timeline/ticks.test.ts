@@ -44,11 +44,10 @@ test.each([
 test('computeRulerLayout clips halfway between ticks, never through a label', () => {
   // Ticks 4 to 15 are visible, at 100 pt to 760 pt. Tick 3 is hidden at 40 pt.
   const viewport = { zoom: 720, offset: 190 };
-  const ruler = { step: 60, first: 0, last: 21 };
-  expect(computeRulerLayout(PLOT, viewport, ruler)).toEqual({
-    tickSpacing: 60,
+  expect(computeRulerLayout(PLOT, viewport)).toEqual({
     clipStart: 70,
     clipLength: 720,
     contentOffset: -210,
+    contentLength: 1440,
   });
 });

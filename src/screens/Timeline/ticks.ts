@@ -13,21 +13,16 @@ export interface Ruler {
   last: number;
 }
 
-function getVisibleTicks({ zoom, offset }: Viewport, step: number): Ruler {
-  'worklet';
-  return {
-    step,
-    first: Math.ceil(offset / step),
-    last: Math.floor((offset + zoom) / step),
-  };
-}
-
 /** The ticks in view, at the finest step that leaves room for their labels. */
 export function ticksIn(plot: Plot, view: Viewport): Ruler {
   'worklet';
   const least = (plot.tickRoom / plot.timeLength) * view.zoom;
   const step = STEPS.find((minutes) => minutes >= least) ?? DAY_MIN;
-  return getVisibleTicks(view, step);
+  return {
+    step,
+    first: Math.ceil(view.offset / step),
+    last: Math.floor((view.offset + view.zoom) / step),
+  };
 }
 
 export function rulerFor(plot: Plot, view: Viewport): Ruler {
@@ -54,27 +49,23 @@ export function servesView(ruler: Ruler, plot: Plot, view: Viewport): boolean {
 
 /** In points along the time axis. */
 interface RulerLayout {
-  tickSpacing: number;
-  /** The visible ticks, plus half of `tickSpacing` at each end. */
+  /** The visible ticks, plus half of the tick spacing at each end. */
   clipStart: number;
   clipLength: number;
-  /** The position of tick `ruler.first`, relative to `clipStart`. */
+  /** The whole 24 hours. `contentOffset` is relative to `clipStart`. */
   contentOffset: number;
+  contentLength: number;
 }
 
-export function computeRulerLayout(
-  plot: Plot,
-  view: Viewport,
-  ruler: Ruler,
-): RulerLayout {
+export function computeRulerLayout(plot: Plot, view: Viewport): RulerLayout {
   'worklet';
-  const { step } = ruler;
-  const { first, last } = getVisibleTicks(view, step);
-  const tickSpacing = (step / view.zoom) * plot.timeLength;
+  const { step, first, last } = ticksIn(plot, view);
+  const pointsPerMinute = plot.timeLength / view.zoom;
+  const clipStart = timePosition(plot, view, (first - 0.5) * step);
   return {
-    tickSpacing,
-    clipStart: timePosition(plot, view, first * step) - tickSpacing / 2,
-    clipLength: (last - first + 1) * tickSpacing,
-    contentOffset: (ruler.first - first + 0.5) * tickSpacing,
+    clipStart,
+    clipLength: (last - first + 1) * step * pointsPerMinute,
+    contentOffset: timePosition(plot, view, 0) - clipStart,
+    contentLength: DAY_MIN * pointsPerMinute,
   };
 }
