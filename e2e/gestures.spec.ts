@@ -111,7 +111,7 @@ for (const layout of ['columns', 'rows']) {
     }) => {
       const step = mid(start.dates[1], lane) - mid(start.dates[0], lane);
       const held = await dragAndHold(app, { [lane]: -2.3 * step });
-      expect(held.dates[1].label).toMatch(/^Sun 4/);
+      expect(held.dates[1].label).toBe('Sun 4');
       expect(mid(held.dates[1], lane)).toBeCloseTo(
         mid(start.dates[1], lane) - 0.3 * step,
         0,

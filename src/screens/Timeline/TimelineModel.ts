@@ -74,6 +74,12 @@ export class TimelineModel {
     return night ? monthOf(night.day) : null;
   }
 
+  /** `focusedSlot`, or null while a drag or an animation has another lane wide. */
+  get expandedSlot(): number | null {
+    const { passingSlot, focusedSlot } = this.stores.timeline;
+    return passingSlot === focusedSlot ? focusedSlot : null;
+  }
+
   /** Nearest first. */
   get daysToLoad(): number[] {
     const away = (slot: number): number => Math.abs(slot - this.centre);

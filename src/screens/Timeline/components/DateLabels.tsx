@@ -1,12 +1,14 @@
 import { observer } from 'mobx-react-lite';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   type DerivedValue,
   type SharedValue,
+  useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Typography } from '../../../components/Typography';
 import { CHART_TEXT_SCALE } from '../../../theme';
 import { formatDay } from '../../../utils/format';
@@ -83,9 +85,18 @@ export const DateLabels = observer(({ model, plot, live, scene }: Props) => {
       transform: [rows ? { translateY: shift } : { translateX: shift }],
     };
   });
-  const { view, slots } = model;
-  const form =
-    layOutLanes(plot, view, slots).unit < NARROW_LANE ? 'narrow' : 'plain';
+  const [isNarrow, setIsNarrow] = useState(
+    () => layOutLanes(plot, model.view, model.slots).unit < NARROW_LANE,
+  );
+  useAnimatedReaction(
+    () => layout.get().unit < NARROW_LANE,
+    (current, previous) => {
+      if (current !== previous) {
+        scheduleOnRN(setIsNarrow, current);
+      }
+    },
+  );
+  const form = isNarrow ? 'narrow' : 'plain';
   return (
     <View
       style={[
@@ -103,7 +114,7 @@ export const DateLabels = observer(({ model, plot, live, scene }: Props) => {
             layout={layout}
             slot={slot}
             day={night.day}
-            form={slot === view.slot ? 'focused' : form}
+            form={slot === model.expandedSlot ? 'focused' : form}
           />
         ))}
       </Animated.View>
