@@ -1,7 +1,8 @@
 import { computed, makeAutoObservable } from 'mobx';
 import type { HistoryStore } from './HistoryStore';
-import { type DayRange, PatternStatistics } from './PatternStatistics';
+import { PatternStatistics } from './PatternStatistics';
 import type { PreferencesStore } from './PreferencesStore';
+import { type DayRange, RangeStatistics } from './RangeStatistics';
 
 export const PATTERN_MEASURES = [
   'total',
@@ -48,13 +49,18 @@ export class PatternsStore {
     return { first: Math.max(oldest, last - RANGE_DAYS[this.range] + 1), last };
   }
 
-  /** A new instance per selection, so that React can defer rendering it. */
+  get rangeStatistics(): RangeStatistics {
+    const { nights, matching } = this.history;
+    const { weekdays } = this.preferences.values;
+    return new RangeStatistics(this.days, weekdays, nights, matching);
+  }
+
+  /** A new instance when any input changes, so that React can defer rendering it. */
   get statistics(): PatternStatistics {
     return new PatternStatistics(
-      this.history,
-      this.preferences,
+      this.rangeStatistics,
       this.measure,
-      this.days,
+      this.preferences.shownStages,
     );
   }
 

@@ -1,6 +1,6 @@
 import type { AxisLabel } from '../../components/AxisLabels';
 import { firstDayOf, monthOf, weekdayOf, yearOf } from '../../sleep/time';
-import type { DayRange } from '../../stores/PatternStatistics';
+import type { DayRange } from '../../stores/RangeStatistics';
 import { range } from '../../utils/collections';
 import { formatDay } from '../../utils/format';
 import { quantile } from '../../utils/math';

@@ -1,5 +1,5 @@
 import type { TrendPoint } from '../../sleep/trend';
-import type { DayRange } from '../../stores/PatternStatistics';
+import type { DayRange } from '../../stores/RangeStatistics';
 import { range } from '../../utils/collections';
 import { clamp, quantile } from '../../utils/math';
 

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { measure } from '../../sleep/measures';
-import { usePreferences } from '../../stores';
 import type { PatternStatistics } from '../../stores/PatternStatistics';
 import { heatScale } from './calendar';
 
@@ -14,8 +13,8 @@ export interface Heat {
 export function useHeat(
   statistics: PatternStatistics,
 ): ReadonlyMap<number, Heat> {
-  const { nights, measure: name, sortedValues } = statistics;
-  const { shownStages } = usePreferences();
+  const { measure: name, shownStages, sortedValues } = statistics;
+  const { nights } = statistics.range;
   return useMemo(() => {
     const levelOf = heatScale(sortedValues);
     const heat = new Map<number, Heat>();

@@ -7,11 +7,8 @@ import { Swatch } from '../../../components/Swatch';
 import { Typography } from '../../../components/Typography';
 import { useOpenNight } from '../../../hooks/useOpenNight';
 import { nightsBetween } from '../../../sleep/baselines';
-import { useHistory } from '../../../stores';
-import type {
-  DayRange,
-  PatternStatistics,
-} from '../../../stores/PatternStatistics';
+import type { PatternStatistics } from '../../../stores/PatternStatistics';
+import type { DayRange } from '../../../stores/RangeStatistics';
 import { SPACE, TOUCH_TARGET, usePalette } from '../../../theme';
 import { formatDayRange, formatMeasure } from '../../../utils/format';
 import { GRID_WEEKS, stripsOf, weeksIn } from '../calendar';
@@ -26,8 +23,8 @@ interface Props {
 
 export const CalendarHeatmap = observer(({ statistics }: Props) => {
   const palette = usePalette();
-  const { nights } = useHistory();
-  const { days, measure, sortedValues } = statistics;
+  const { measure, sortedValues } = statistics;
+  const { days, allNights } = statistics.range;
   const heat = useHeat(statistics);
   const openNight = useOpenNight();
   const [opened, setOpened] = useState<DayRange | null>(null);
@@ -35,9 +32,9 @@ export const CalendarHeatmap = observer(({ statistics }: Props) => {
   const strips = useMemo(
     () =>
       stripsOf(days).filter(
-        ({ first, last }) => nightsBetween(nights, first, last).length > 0,
+        ({ first, last }) => nightsBetween(allNights, first, last).length > 0,
       ),
-    [days, nights],
+    [days, allNights],
   );
   const [least, most] = [0, sortedValues.length - 1].map((index) =>
     formatMeasure(measure, sortedValues[index] ?? null),

@@ -5,7 +5,7 @@ import { Typography } from '../../../components/Typography';
 import type { Measure } from '../../../sleep/measures';
 import { keyOf } from '../../../sleep/time';
 import { WEEKDAYS } from '../../../sleep/types';
-import type { DayRange } from '../../../stores/PatternStatistics';
+import type { DayRange } from '../../../stores/RangeStatistics';
 import {
   CHART_TEXT_SCALE,
   themed,

@@ -14,7 +14,7 @@ export const FigureList = observer(() => {
       <Deferred>
         <Trend statistics={statistics} />
         <YourWeek statistics={statistics} />
-        <Rhythm statistics={statistics} />
+        <Rhythm statistics={statistics.range} />
       </Deferred>
     </>
   );

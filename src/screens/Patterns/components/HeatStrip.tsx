@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AxisLabels } from '../../../components/AxisLabels';
 import { Touchable } from '../../../components/Touchable';
-import type { DayRange } from '../../../stores/PatternStatistics';
+import type { DayRange } from '../../../stores/RangeStatistics';
 import { TOUCH_TARGET, usePalette } from '../../../theme';
 import { formatDayRange } from '../../../utils/format';
 import { HALF_YEAR_WEEKS, partsOf, type Strip, stripLabels } from '../calendar';

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { KeyFigure } from '../../../components/KeyFigure';
 import { MIN_REGULARITY_PAIRS } from '../../../sleep/regularity';
 import { MIN_SHIFT_NIGHTS } from '../../../sleep/week';
-import type { PatternStatistics } from '../../../stores/PatternStatistics';
+import type { RangeStatistics } from '../../../stores/RangeStatistics';
 import { SPACE } from '../../../theme';
 import { formatSigned } from '../../../utils/format';
 import { Figure } from './Figure';
 
 interface Props {
-  statistics: PatternStatistics;
+  statistics: RangeStatistics;
 }
 
 export const Rhythm = observer(({ statistics }: Props) => {

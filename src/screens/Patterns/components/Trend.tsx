@@ -16,8 +16,8 @@ interface Props {
 
 export const Trend = observer(({ statistics }: Props) => {
   const history = useHistory();
-  const { measure, points, usualRange, meanWindowDays, trackerChanges } =
-    statistics;
+  const { measure, points, usualRange } = statistics;
+  const { meanWindowDays, trackerChanges } = statistics.range;
   const usually = `Usually ${usualRange.map((value) => formatMeasure(measure, value)).join(' to ')}`;
   const changes = trackerChanges
     .slice(-CHANGES_NAMED)

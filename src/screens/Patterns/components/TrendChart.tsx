@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import Svg, { Path } from 'react-native-svg';
 import { weekdayOf } from '../../../sleep/time';
-import { usePreferences } from '../../../stores';
 import type { PatternStatistics } from '../../../stores/PatternStatistics';
 import { usePalette } from '../../../theme';
 import { trendPaths, type TrendScale } from '../trendShape';
@@ -18,8 +17,8 @@ interface Props {
 export const TrendChart = observer(
   ({ statistics, scale, width, height }: Props) => {
     const palette = usePalette();
-    const { points, usualRange, trackerChanges } = statistics;
-    const { weekdays } = usePreferences().values;
+    const { points, usualRange } = statistics;
+    const { trackerChanges, weekdays } = statistics.range;
     const { x, y, ticks } = scale;
     // A day that the filter hides is no gap.
     const nextDay = (day: number): number =>

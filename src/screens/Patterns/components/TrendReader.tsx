@@ -31,7 +31,8 @@ export const TrendReader = observer(({ statistics, summary }: Props) => {
   const styles = useStyles();
   const clock = useClock();
   const openNight = useOpenNight();
-  const { days, measure, points, sortedValues } = statistics;
+  const { measure, points, sortedValues } = statistics;
+  const { days } = statistics.range;
   const [size, onLayout] = useSize();
   const [pointedDay, setPointedDay] = useState(Infinity);
   const width = size?.width ?? 0;

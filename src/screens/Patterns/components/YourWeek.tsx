@@ -25,7 +25,8 @@ interface Props {
 export const YourWeek = observer(({ statistics }: Props) => {
   const styles = useStyles();
   const { uses24Hours } = useClock();
-  const { nights, measure, usualHours, weekdayMeans } = statistics;
+  const { measure, weekdayMeans } = statistics;
+  const { nights, usualHours } = statistics.range;
 
   // Bars are placed around the usual bedtime, so a day sleeper's fit as well.
   const usual = meanClockTime(
