@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { STAGES, WEEKDAYS } from '../sleep/types';
+import { type Stage, STAGES, type Weekday, WEEKDAYS } from '../sleep/types';
 import { usePreferences } from '../stores';
 import { OUTLINE, RADIUS, SPACE, themed, usePalette } from '../theme';
 import { MEASURE_NAMES, shortWeekday, WEEKDAY_NAMES } from '../utils/words';
@@ -11,61 +12,86 @@ import { Typography } from './Typography';
 /** Chips touch, so that seven targets fit the smallest phone; faces stand apart. */
 const INSET = 3;
 
+interface ChipProps<T> {
+  value: T;
+  isChecked: boolean;
+  onToggle(value: T): void;
+}
+
+const WeekdayChip = memo(
+  ({ value, isChecked, onToggle }: ChipProps<Weekday>): ReactElement => {
+    const styles = useStyles();
+    return (
+      <Touchable
+        role="checkbox"
+        aria-label={WEEKDAY_NAMES[value]}
+        aria-checked={isChecked}
+        onPress={() => onToggle(value)}
+        style={styles.chip}
+      >
+        <View style={[styles.face, isChecked && styles.chosenDay]}>
+          <Typography variant="label" quiet={!isChecked}>
+            {shortWeekday(value)}
+          </Typography>
+        </View>
+      </Touchable>
+    );
+  },
+);
+
+const StageChip = memo(
+  ({ value, isChecked, onToggle }: ChipProps<Stage>): ReactElement => {
+    const styles = useStyles();
+    const colour = usePalette().stage[value];
+    return (
+      <Touchable
+        role="checkbox"
+        aria-label={MEASURE_NAMES[value]}
+        aria-checked={isChecked}
+        onPress={() => onToggle(value)}
+        style={styles.chip}
+      >
+        <View
+          style={[
+            styles.face,
+            isChecked && [styles.chosenStage, { borderColor: colour }],
+          ]}
+        >
+          <Swatch colour={colour} hollow={!isChecked} />
+          <Typography variant="label" quiet={!isChecked}>
+            {MEASURE_NAMES[value]}
+          </Typography>
+        </View>
+      </Touchable>
+    );
+  },
+);
+
 /** The weekday chips and stage toggles, which every screen shares. */
 export const Filters = observer(() => {
   const styles = useStyles();
-  const palette = usePalette();
   const { values, toggleWeekday, toggleStage } = usePreferences();
   return (
     <View style={styles.filters}>
       <View role="group" aria-label="Weekdays" style={styles.group}>
-        {WEEKDAYS.map((weekday) => {
-          const on = values.weekdays.includes(weekday);
-          return (
-            <Touchable
-              key={weekday}
-              role="checkbox"
-              aria-label={WEEKDAY_NAMES[weekday]}
-              aria-checked={on}
-              onPress={() => toggleWeekday(weekday)}
-              style={styles.chip}
-            >
-              <View style={[styles.face, on && styles.chosenDay]}>
-                <Typography variant="label" quiet={!on}>
-                  {shortWeekday(weekday)}
-                </Typography>
-              </View>
-            </Touchable>
-          );
-        })}
+        {WEEKDAYS.map((weekday) => (
+          <WeekdayChip
+            key={weekday}
+            value={weekday}
+            isChecked={values.weekdays.includes(weekday)}
+            onToggle={toggleWeekday}
+          />
+        ))}
       </View>
       <View role="group" aria-label="Stages" style={styles.group}>
-        {STAGES.map((stage) => {
-          const on = values.visibleStages.includes(stage);
-          const colour = palette.stage[stage];
-          return (
-            <Touchable
-              key={stage}
-              role="checkbox"
-              aria-label={MEASURE_NAMES[stage]}
-              aria-checked={on}
-              onPress={() => toggleStage(stage)}
-              style={styles.chip}
-            >
-              <View
-                style={[
-                  styles.face,
-                  on && [styles.chosenStage, { borderColor: colour }],
-                ]}
-              >
-                <Swatch colour={colour} hollow={!on} />
-                <Typography variant="label" quiet={!on}>
-                  {MEASURE_NAMES[stage]}
-                </Typography>
-              </View>
-            </Touchable>
-          );
-        })}
+        {STAGES.map((stage) => (
+          <StageChip
+            key={stage}
+            value={stage}
+            isChecked={values.visibleStages.includes(stage)}
+            onToggle={toggleStage}
+          />
+        ))}
       </View>
     </View>
   );
