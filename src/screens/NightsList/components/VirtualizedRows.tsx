@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { IObservableValue } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useDeferredValue, useMemo } from 'react';
@@ -29,6 +30,7 @@ export const VirtualizedRows = observer(
   ({ items, firstVisibleIndex, visibleRowCount, onRowLayout }: Props) => {
     const { barScale, standoutsOf } = useHistory();
     const { shownStages } = usePreferences();
+    const navigation = useNavigation();
     const openNight = useOpenNight();
     const prefersReducedMotion = useReducedMotion();
 
@@ -42,11 +44,13 @@ export const VirtualizedRows = observer(
       items: [],
     });
 
+    // `freezeOnBlur` does not freeze the screen directly below the focused one.
     const isRowVisible = useCallback(
       (index: number) =>
+        navigation.isFocused() &&
         index >= firstVisibleIndex.get() &&
         index < firstVisibleIndex.get() + visibleRowCount,
-      [firstVisibleIndex, visibleRowCount],
+      [navigation, firstVisibleIndex, visibleRowCount],
     );
     const shouldAnimateRow = useCallback(
       (index: number) => !prefersReducedMotion && isRowVisible(index),
