@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { AxisLabels } from '../../../components/AxisLabels';
+import { Deferred } from '../../../components/Deferred';
 import { Touchable } from '../../../components/Touchable';
 import type { DayRange } from '../../../stores/RangeStatistics';
 import { TOUCH_TARGET, usePalette } from '../../../theme';
@@ -65,7 +66,7 @@ export function HeatStrip({
   }
   const hasWeekdayLabels = strip.weeks <= HALF_YEAR_WEEKS;
   return (
-    <View style={hasWeekdayLabels && styles.indented}>
+    <View testID="heat-strip" style={hasWeekdayLabels && styles.indented}>
       <Months strip={strip} />
       <View style={[styles.weeks, { aspectRatio: strip.weeks / 7 }]}>
         <Svg
@@ -93,7 +94,9 @@ export function HeatStrip({
           />
         </Svg>
         {hasWeekdayLabels && <WeekdayLabels />}
-        <Parts strip={strip} onOpen={onOpen} />
+        <Deferred>
+          <Parts strip={strip} onOpen={onOpen} />
+        </Deferred>
       </View>
     </View>
   );
