@@ -50,6 +50,11 @@ module.exports = {
         message:
           'dayjs(x).tz() gives Invalid Date on Hermes. Use src/sleep/zones.',
       },
+      {
+        selector: "CallExpression[callee.name='useDeferredValue']",
+        message:
+          'An import starves useDeferredValue. Use useDeferredValueWithTimeout.',
+      },
     ],
   },
   overrides: [

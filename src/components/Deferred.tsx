@@ -1,13 +1,10 @@
-import {
-  type PropsWithChildren,
-  type ReactNode,
-  useDeferredValue,
-} from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useDeferredValueWithTimeout } from '../hooks/useDeferredValueWithTimeout';
 
 /**
  * Mounts and updates `children` in a later, interruptible render, so that the
  * content above them is painted first.
  */
 export function Deferred({ children }: PropsWithChildren): ReactNode {
-  return useDeferredValue(children, null);
+  return useDeferredValueWithTimeout(children, null);
 }

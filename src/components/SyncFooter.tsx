@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDelayedFlag } from '../hooks/useDelayedFlag';
 import { useSync } from '../stores';
 import { SPACE } from '../theme';
 import { SyncProgress } from './SyncProgress';
@@ -13,12 +13,7 @@ const SLOW_MS = 800;
 export const SyncFooter = observer(() => {
   const { status, isBusy } = useSync();
   const marginBottom = useSafeAreaInsets().bottom;
-  const [isSlow, setSlow] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(isBusy), isBusy ? SLOW_MS : 0);
-    return () => clearTimeout(timer);
-  }, [isBusy]);
+  const isSlow = useDelayedFlag(isBusy, SLOW_MS);
 
   return status === 'importing' || (isBusy && isSlow) ? (
     <View style={[styles.footer, { marginBottom }]}>

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { IObservableValue } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useDeferredValueWithTimeout } from '../../../hooks/useDeferredValueWithTimeout';
 import { useOpenNight } from '../../../hooks/useOpenNight';
 import { useHistory, usePreferences } from '../../../stores';
 import { range } from '../../../utils/collections';
@@ -39,7 +40,7 @@ export const VirtualizedRows = observer(
       [items, barScale, standoutsOf, shownStages],
     );
     // Overscan rows update in a later, interruptible render.
-    const deferredData = useDeferredValue(currentData, {
+    const deferredData = useDeferredValueWithTimeout(currentData, {
       ...currentData,
       items: [],
     });
