@@ -53,7 +53,7 @@ module.exports = {
       {
         selector: "CallExpression[callee.name='useDeferredValue']",
         message:
-          'An import starves useDeferredValue. Use useDeferredValueWithTimeout.',
+          'Store updates can starve useDeferredValue. Use useDeferredValueWithTimeout.',
       },
     ],
   },

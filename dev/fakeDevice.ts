@@ -7,6 +7,7 @@ export function fakeDevice(facts: Partial<Device> = {}): Device {
     timeZone: () => 'UTC',
     uses24HourClock: () => true,
     isForeground: () => true,
+    waitUntilIdle: () => new Promise((resolve) => setTimeout(resolve, 0)),
     onForeground: () => () => {},
     hideSplash: () => {},
     health: {

@@ -17,19 +17,19 @@ afterEach(() => jest.restoreAllMocks());
 
 test('returns the deferred value before the timeout', () => {
   const { result } = renderStarvedHook();
-  advanceTime(499);
+  advanceTime(999);
   expect(result.current).toBe('initial');
 });
 
 test('returns the current value after the timeout', () => {
   const { result } = renderStarvedHook();
-  advanceTime(500);
+  advanceTime(1000);
   expect(result.current).toBe('first');
 });
 
 test('a new value does not restart the timeout', () => {
   const { result, rerender } = renderStarvedHook();
-  advanceTime(400);
+  advanceTime(900);
   rerender('second');
   advanceTime(100);
   expect(result.current).toBe('second');

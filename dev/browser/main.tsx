@@ -16,6 +16,7 @@ const device = fakeDevice({
   timeZone: () => switches.zone,
   uses24HourClock: () => switches.uses24Hours,
   isForeground: appActivity.isForeground,
+  waitUntilIdle: appActivity.waitUntilIdle,
   // A visit to the panel counts as leaving the app, since it can change the zone.
   onForeground(listener) {
     const stops = [

@@ -15,7 +15,7 @@ export const SyncFooter = observer(() => {
   const marginBottom = useSafeAreaInsets().bottom;
   const isSlow = useDelayedFlag(isBusy, SLOW_MS);
 
-  return status === 'importing' || (isBusy && isSlow) ? (
+  return status === 'importing' || isSlow ? (
     <View style={[styles.footer, { marginBottom }]}>
       <SyncProgress />
     </View>

@@ -1,11 +1,17 @@
 import { useEffect, useState } from 'react';
 
-/** Returns true once `flag` has been true for `delayMs`, until it is false again. */
+/** Returns whether `flag` has been continuously true for `delayMs`. */
 export function useDelayedFlag(flag: boolean, delayMs: number): boolean {
-  const [delayedFlag, setDelayedFlag] = useState(false);
+  const [hasElapsed, setHasElapsed] = useState(false);
   useEffect(() => {
-    const timerId = setTimeout(() => setDelayedFlag(flag), flag ? delayMs : 0);
-    return () => clearTimeout(timerId);
+    if (!flag) {
+      return;
+    }
+    const timerId = setTimeout(() => setHasElapsed(true), delayMs);
+    return () => {
+      clearTimeout(timerId);
+      setHasElapsed(false);
+    };
   }, [flag, delayMs]);
-  return delayedFlag;
+  return flag && hasElapsed;
 }

@@ -16,6 +16,8 @@ export interface Device {
   isForeground(): boolean;
   /** Calls back each time the app returns to the front. */
   onForeground(listener: () => void): () => void;
+  /** Resolves when the JavaScript thread has no pending event or render. */
+  waitUntilIdle(): Promise<void>;
   /** Called once the first screen is ready to be seen. */
   hideSplash(): void;
   health: {

@@ -7,7 +7,7 @@ import { SleepCache } from '../storage/SleepCache';
 import { bringUpToDate } from './bringUpToDate';
 import { describeFailure, type Failure } from './failures';
 import { beginImport } from './importHistory';
-import { breathing, type Progress, type SyncRun } from './SyncRun';
+import { createYieldToUi, type Progress, type SyncRun } from './SyncRun';
 import { SyncTriggers } from './SyncTriggers';
 
 export interface SyncSnapshot {
@@ -145,7 +145,7 @@ export class SyncEngine {
       cache,
       device,
       report: (progress) => this.publish({ progress, failure: null }),
-      breathe: breathing(device),
+      yieldToUi: createYieldToUi(device),
     };
     let failure: Failure | null = null;
     let postponed = false;

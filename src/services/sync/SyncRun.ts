@@ -17,17 +17,16 @@ export interface SyncRun {
   cache: SleepCache;
   device: Device;
   report(progress: Progress): void;
-  /** Lets touches and frames through, if it is time to. */
-  breathe(): Promise<void>;
+  /** Waits for pending events and renders, at most once per `SLICE_MS`. */
+  yieldToUi(): Promise<void>;
 }
 
-export function breathing(device: Device): SyncRun['breathe'] {
-  let since = Date.now();
+export function createYieldToUi(device: Device): SyncRun['yieldToUi'] {
+  let sliceStartTime = Date.now();
   return async () => {
-    // Android stops timers in the background, where nobody waits for a frame.
-    if (Date.now() - since >= SLICE_MS && device.isForeground()) {
-      await new Promise<void>((resolve) => setTimeout(resolve, 0));
-      since = Date.now();
+    if (Date.now() - sliceStartTime >= SLICE_MS && device.isForeground()) {
+      await device.waitUntilIdle();
+      sliceStartTime = Date.now();
     }
   };
 }

@@ -72,7 +72,7 @@ export class Draft {
 
   /** Returns what it removed. */
   async remove(block: number, ids: ReadonlySet<string>): Promise<Sample[]> {
-    await this.run.breathe();
+    await this.run.yieldToUi();
     const parts = groupBy(await this.read(block), (s) => ids.has(s.recordId));
     const removed = parts.get(true) ?? [];
     if (removed.length > 0) {

@@ -75,8 +75,9 @@ async function importPage(run: SyncRun, before: ImportJob): Promise<ImportJob> {
     null,
   );
 
-  await run.breathe();
+  await run.yieldToUi();
   const checked = checkSamples(page.samples);
+  await run.yieldToUi();
   const sources = guessRanks(
     noteSources(cache.state.sources, checked.usable, first),
     page.oldest?.sourceId,

@@ -20,7 +20,7 @@ export async function summariseBlocks(
   const ranking = rankingOf(sources);
   const summaries = new Map<number, BlockSummary>();
   for (const batch of neighbours(blocks)) {
-    await run.breathe();
+    await run.yieldToUi();
     const samples = await samplesAround(
       batch[0],
       batch[batch.length - 1],
@@ -47,7 +47,7 @@ export async function summariseBlocks(
       });
     }
   }
-  await run.breathe();
+  await run.yieldToUi();
   return summaries;
 }
 
