@@ -163,3 +163,23 @@ test('a returning user never sees Onboarding', async ({ app, page }) => {
   await expect(app.rows.first()).toBeVisible();
   expect(await page.evaluate(() => window.sawOnboarding)).toBe(false);
 });
+
+test('the first frame after Back reflects a toggle made on the Timeline', async ({
+  app,
+}) => {
+  await startWith(app, night(TODAY, 'core 23:00 05:00, deep 05:00 06:00'));
+  await app.openNight(app.rows.first());
+  const controls = [
+    await app.control('Core').elementHandle(),
+    await app.control('Back').elementHandle(),
+  ];
+  // Both clicks happen in one task, so no deferred render can run between them.
+  const rowText = await app.rows.first().evaluate(async (row, elements) => {
+    for (const element of elements) {
+      element.click();
+      await Promise.resolve();
+    }
+    return row.checkVisibility() && row.textContent;
+  }, controls);
+  expect(rowText).toContain('1 h 00');
+});

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { IObservableValue } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useMemo } from 'react';
@@ -32,6 +32,8 @@ export const VirtualizedRows = observer(
     const { barScale, standoutsOf } = useHistory();
     const { shownStages } = usePreferences();
     const navigation = useNavigation();
+    // `freezeOnBlur` does not freeze the screen directly below the focused one.
+    const isFocused = useIsFocused();
     const openNight = useOpenNight();
     const prefersReducedMotion = useReducedMotion();
 
@@ -45,17 +47,19 @@ export const VirtualizedRows = observer(
       items: [],
     });
 
-    // `freezeOnBlur` does not freeze the screen directly below the focused one.
-    const isRowVisible = useCallback(
+    const isRowInViewport = useCallback(
       (index: number) =>
-        navigation.isFocused() &&
         index >= firstVisibleIndex.get() &&
         index < firstVisibleIndex.get() + visibleRowCount,
-      [navigation, firstVisibleIndex, visibleRowCount],
+      [firstVisibleIndex, visibleRowCount],
     );
+    // Depending on `isFocused` here would re-render every row on each navigation.
     const shouldAnimateRow = useCallback(
-      (index: number) => !prefersReducedMotion && isRowVisible(index),
-      [prefersReducedMotion, isRowVisible],
+      (index: number) =>
+        !prefersReducedMotion &&
+        navigation.isFocused() &&
+        isRowInViewport(index),
+      [prefersReducedMotion, navigation, isRowInViewport],
     );
 
     const rowCount = Math.min(
@@ -71,7 +75,8 @@ export const VirtualizedRows = observer(
     return (
       <View style={{ height: lastItem.offset + lastItem.length }}>
         {range(startIndex, startIndex + rowCount - 1).map((index) => {
-          const data = isRowVisible(index) ? currentData : deferredData;
+          const data =
+            isFocused && isRowInViewport(index) ? currentData : deferredData;
           const item = data.items[index];
           return (
             item && (
