@@ -12,59 +12,72 @@ import { Typography } from './Typography';
 /** Chips touch, so that seven targets fit the smallest phone; faces stand apart. */
 const INSET = 3;
 
-interface ChipProps<T> {
+interface ChipProps {
+  text: string;
+  accessibleName?: string;
+  /** Gives the chip a swatch, and an outline of the same colour when checked. */
+  stageColour?: string;
+  isChecked: boolean;
+  onPress(): void;
+}
+
+function Chip({
+  text,
+  accessibleName = text,
+  stageColour,
+  isChecked,
+  onPress,
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const checkedStyle = stageColour
+    ? [styles.chosenStage, { borderColor: stageColour }]
+    : styles.chosenDay;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={accessibleName}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={styles.chip}
+    >
+      <View style={[styles.face, isChecked && checkedStyle]}>
+        {stageColour ? (
+          <Swatch colour={stageColour} hollow={!isChecked} />
+        ) : null}
+        <Typography variant="label" quiet={!isChecked}>
+          {text}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+}
+
+interface ToggleProps<T> {
   value: T;
   isChecked: boolean;
   onToggle(value: T): void;
 }
 
 const WeekdayChip = memo(
-  ({ value, isChecked, onToggle }: ChipProps<Weekday>): ReactElement => {
-    const styles = useStyles();
-    return (
-      <Touchable
-        role="checkbox"
-        aria-label={WEEKDAY_NAMES[value]}
-        aria-checked={isChecked}
-        onPress={() => onToggle(value)}
-        style={styles.chip}
-      >
-        <View style={[styles.face, isChecked && styles.chosenDay]}>
-          <Typography variant="label" quiet={!isChecked}>
-            {shortWeekday(value)}
-          </Typography>
-        </View>
-      </Touchable>
-    );
-  },
+  ({ value, isChecked, onToggle }: ToggleProps<Weekday>): ReactElement => (
+    <Chip
+      text={shortWeekday(value)}
+      accessibleName={WEEKDAY_NAMES[value]}
+      isChecked={isChecked}
+      onPress={() => onToggle(value)}
+    />
+  ),
 );
 
 const StageChip = memo(
-  ({ value, isChecked, onToggle }: ChipProps<Stage>): ReactElement => {
-    const styles = useStyles();
-    const colour = usePalette().stage[value];
-    return (
-      <Touchable
-        role="checkbox"
-        aria-label={MEASURE_NAMES[value]}
-        aria-checked={isChecked}
-        onPress={() => onToggle(value)}
-        style={styles.chip}
-      >
-        <View
-          style={[
-            styles.face,
-            isChecked && [styles.chosenStage, { borderColor: colour }],
-          ]}
-        >
-          <Swatch colour={colour} hollow={!isChecked} />
-          <Typography variant="label" quiet={!isChecked}>
-            {MEASURE_NAMES[value]}
-          </Typography>
-        </View>
-      </Touchable>
-    );
-  },
+  ({ value, isChecked, onToggle }: ToggleProps<Stage>): ReactElement => (
+    <Chip
+      text={MEASURE_NAMES[value]}
+      stageColour={usePalette().stage[value]}
+      isChecked={isChecked}
+      onPress={() => onToggle(value)}
+    />
+  ),
 );
 
 /** The weekday chips and stage toggles, which every screen shares. */
