@@ -29,8 +29,8 @@ const Months = memo(({ strip }: { strip: Strip }): ReactElement => (
   <AxisLabels leading labels={stripLabels(strip)} />
 ));
 
-const Parts = memo(({ strip, onOpen }: FrameProps): ReactElement[] =>
-  partsOf(strip).map(({ first, last, weeks }, index) =>
+function TapTargets({ strip, onOpen }: FrameProps): ReactElement[] {
+  return partsOf(strip).map(({ first, last, weeks }, index) =>
     first > last ? (
       <View key={index} style={{ flex: weeks }} />
     ) : (
@@ -41,8 +41,15 @@ const Parts = memo(({ strip, onOpen }: FrameProps): ReactElement[] =>
         style={{ flex: weeks }}
       />
     ),
-  ),
-);
+  );
+}
+
+/** Memoised outside `Deferred`, so that a new `heat` starts no deferred render. */
+const DeferredTapTargets = memo((props: FrameProps): ReactElement => (
+  <Deferred>
+    <TapTargets {...props} />
+  </Deferred>
+));
 
 /** Many weeks at a glance. A tap opens a part of them at finger size. */
 export function HeatStrip({
@@ -94,9 +101,7 @@ export function HeatStrip({
           />
         </Svg>
         {hasWeekdayLabels && <WeekdayLabels />}
-        <Deferred>
-          <Parts strip={strip} onOpen={onOpen} />
-        </Deferred>
+        <DeferredTapTargets strip={strip} onOpen={onOpen} />
       </View>
     </View>
   );
